@@ -1,0 +1,10 @@
+import { version } from '../../package.json';
+import type { Settings } from '../types/settings.types';
+
+export const settings: Settings = {
+  serverUrl: window.location.origin,
+  stage: import.meta.env.PROD ? 'production' : 'staging',
+  version,
+  googleWebClientId: import.meta.env.VITE_GOOGLE_WEB_CLIENT_ID || undefined,
+  sentryDsn: import.meta.env.VITE_SENTRY_DSN || undefined,
+};
