@@ -1,0 +1,116 @@
+import { DIRECTIONS, OTHER_WORDS, STREET_TYPES, TITLES } from './street-words';
+
+/** A street's name with its abbreviations written out. */
+export interface StreetName {
+  words: string[];
+  /** Without spaces, so that Green Spring is Greenspring. */
+  key: string;
+  /** What is left without types and directions: "joppa" of West Joppa Road. */
+  proper: string[];
+  /** The types and directions. */
+  qualifiers: string[];
+}
+
+/** How closely a typed name fits a real one, from best to worst. */
+export const LIKENESSES = ['same', 'typo', 'partial', 'partialTypo'] as const;
+export type Likeness = (typeof LIKENESSES)[number];
+
+/** Elm and Elk, or K and L, are different streets and not slips of a finger. */
+const SHORTEST_WORD_WITH_TYPOS = 4;
+
+const isQualifier = (word: string) =>
+  STREET_TYPES.has(word) || DIRECTIONS.has(word);
+
+function writeOut(word: string, next: string | undefined): string {
+  const title = next && !isQualifier(next) ? TITLES.get(word) : undefined;
+  return (
+    title ??
+    STREET_TYPES.get(word) ??
+    DIRECTIONS.get(word) ??
+    OTHER_WORDS.get(word) ??
+    word.replace(/^(\d+)(?:st|nd|rd|th|e|er|re|eme)$/, '$1')
+  );
+}
+
+/** German joins the type to the name: Hauptstraße, Marktpl. */
+function splitCompound(word: string): string[] {
+  return word
+    .replace(/(.{3})(?:strasse|str)$/, '$1 str')
+    .replace(/(^|.{3})(?:platz|pl)$/, '$1 pl')
+    .trim()
+    .split(' ');
+}
+
+export function streetName(foldedWords: string[]): StreetName {
+  const words = foldedWords
+    .flatMap(splitCompound)
+    .map((word, index, all) => writeOut(word, all[index + 1]));
+  const plain = words.filter(word => !isQualifier(word));
+  // North Avenue and Circle Road are named by their first word.
+  const named = plain.length > 0;
+  return {
+    words,
+    key: words.join(''),
+    proper: named ? plain : words.slice(0, 1),
+    qualifiers: named ? words.filter(isQualifier) : words.slice(1),
+  };
+}
+
+/** Where one letter was dropped, added, changed or swapped; else -1. */
+function placeOfTypo(typed: string, real: string): number {
+  if (typed === real || Math.abs(typed.length - real.length) > 1) {
+    return -1;
+  }
+  let place = 0;
+  while (typed[place] === real[place]) {
+    place += 1;
+  }
+  const restsAgree = (skipTyped: number, skipReal: number) =>
+    typed.slice(place + skipTyped) === real.slice(place + skipReal);
+  const swapped =
+    typed[place] === real[place + 1] &&
+    typed[place + 1] === real[place] &&
+    restsAgree(2, 2);
+  const oneSlip =
+    restsAgree(0, 1) || restsAgree(1, 0) || restsAgree(1, 1) || swapped;
+  return oneSlip ? place : -1;
+}
+
+function wordAt(words: string[], place: number): string {
+  let end = 0;
+  const found = words.find(word => (end += word.length) > place);
+  return found ?? words[words.length - 1] ?? '';
+}
+
+const digitsOf = (text: string) => text.replace(/\D/g, '');
+
+export function isOneTypoFrom(typed: string, realWords: string[]): boolean {
+  const real = realWords.join('');
+  const place = placeOfTypo(typed, real);
+  return (
+    place >= 0 &&
+    digitsOf(typed) === digitsOf(real) &&
+    wordAt(realWords, place).length >= SHORTEST_WORD_WITH_TYPOS
+  );
+}
+
+/**
+ * Null when they are different streets. A partial name leaves out or reorders
+ * types and directions, but never contradicts them.
+ */
+export function likeness(typed: StreetName, real: StreetName): Likeness | null {
+  if (typed.key === real.key) {
+    return 'same';
+  }
+  if (isOneTypoFrom(typed.key, real.words)) {
+    return 'typo';
+  }
+  if (!typed.qualifiers.every(word => real.qualifiers.includes(word))) {
+    return null;
+  }
+  const proper = typed.proper.join('');
+  if (proper === real.proper.join('')) {
+    return 'partial';
+  }
+  return isOneTypoFrom(proper, real.proper) ? 'partialTypo' : null;
+}

@@ -1,0 +1,170 @@
+import { isOneTypoFrom, streetName, type StreetName } from './street-name';
+import { DIRECTIONS, foldAddress, STREET_TYPES, wordsOf } from './street-words';
+
+/** One way to understand a typed street line. */
+export interface StreetReading {
+  /** As `parseHouseNumber` spells it: "12", "12b", "37-12". */
+  number: string | null;
+  name: StreetName;
+}
+
+interface Parts {
+  number: string | null;
+  words: string[];
+}
+
+const UNIT_WORD =
+  'apt|apartment|appt?|unit|suite|ste|floor|bldg|building|lot|room|rm|whg|wohnung';
+const UNIT = new RegExp(
+  `\\b(?:${UNIT_WORD})(?:[ .#]*\\d+[a-z]?|[ .#]+[a-z](?:-?\\d+)?)\\b(?: ?-)?`,
+  'g',
+);
+const HASH_UNIT = /# ?[a-z\d]+(?: ?-)?/g;
+const NUMBER_WORD = /\b(?:no|nr|number)\.? ?(?=\d)/g;
+
+const DIGITS = '\\d+(?: ?[-/] ?\\d+)?';
+const JOINED = `${DIGITS}(?: 1/2| ?(?:bis|ter)|-?[a-z])?`;
+const SPACED = `${DIGITS} [a-z]`;
+
+/** "12 B Rider Avenue" may be number 12 or 12B, so both are tried. */
+const NUMBER_FIRST = [JOINED, SPACED].map(
+  number => new RegExp(`^[ ,#]*(${number})\\b[ ,]*(.+)`),
+);
+const NUMBER_LATER = [SPACED, JOINED].map(
+  number => new RegExp(`(${number})\\b`, 'g'),
+);
+
+/** One spelling for "12 B", "12-b" and "012B". */
+export function parseHouseNumber(typed: string): string {
+  return foldAddress(typed)
+    .replace(/ +1\/2/, '½')
+    .replace(/\s|-(?=[a-z])/g, '')
+    .replace(/^0+(?=\d)/, '');
+}
+
+function withoutUnits(line: string): string {
+  const plain = line.replace(UNIT, ',').replace(NUMBER_WORD, '');
+  const withoutHash = plain.replace(HASH_UNIT, ',');
+  // In "#12 Main Street" the only number is the house's.
+  return /\d/.test(withoutHash) ? withoutHash : plain;
+}
+
+const wordsBeforeComma = (text: string) =>
+  wordsOf(text.split(',').find(part => wordsOf(part).length > 0) ?? '');
+
+/** "Hauptstraße 12", and "Straße des 17. Juni 135" by its last number first. */
+function numberAfterName(line: string): Parts[] {
+  return NUMBER_LATER.flatMap(pattern =>
+    Array.from(line.matchAll(pattern), match => ({
+      number: parseHouseNumber(match[0]),
+      before: line.slice(0, match.index),
+    }))
+      .filter(({ before }) => !/[^ ,] *, *[^ ,]/.test(before))
+      .map(({ number, before }) => ({ number, words: wordsOf(before) }))
+      .reverse(),
+  );
+}
+
+function splitNumber(line: string): Parts[] {
+  const numberFirst = NUMBER_FIRST.flatMap(pattern => {
+    const [, number, rest] = pattern.exec(line) ?? [];
+    return number && rest
+      ? [{ number: parseHouseNumber(number), words: wordsBeforeComma(rest) }]
+      : [];
+  });
+  // "7 Mile Lane" and "County Road 40" may have no house number at all.
+  const nameAlone = { number: null, words: wordsBeforeComma(line) };
+  return numberFirst.length > 0
+    ? [...numberFirst, nameAlone]
+    : [nameAlone, ...numberAfterName(line)];
+}
+
+/** Whether a town, a state or a bare unit can start at `cut`. */
+function canEndAt(words: string[], cut: number, towns: string[]): boolean {
+  const rest = words.slice(cut);
+  const tail = `${rest.join(' ')} `;
+  const town = towns.find(name => tail.startsWith(`${name} `));
+  if (town) {
+    // Connecticut and Wyoming are spelled like Court and Way.
+    const [next = ''] = wordsOf(tail.slice(town.length));
+    return !STREET_TYPES.has(next) || next === 'ct' || next === 'wy';
+  }
+  const [last = ''] = words
+    .slice(1, cut)
+    .filter(word => !DIRECTIONS.has(word))
+    .slice(-1);
+  const [first = ''] = rest;
+  const continuesName =
+    DIRECTIONS.has(first) ||
+    /^\d{1,4}$/.test(first) ||
+    rest.some(word => STREET_TYPES.has(word));
+  return STREET_TYPES.has(last) && !continuesName;
+}
+
+function withoutTail({ number, words }: Parts, towns: string[]): Parts[] {
+  return words
+    .map((_word, cut) => cut)
+    .filter(cut => cut > 0 && canEndAt(words, cut, towns))
+    .map(cut => ({ number, words: words.slice(0, cut) }))
+    .reverse();
+}
+
+/**
+ * Every plausible reading of a typed street line, likeliest first; only a map
+ * can choose among them. Knowing the `towns` nearby helps to drop one that
+ * trails the street without a comma.
+ */
+export function readStreet(
+  typed: string,
+  towns: readonly string[] = [],
+): StreetReading[] {
+  const line = foldAddress(typed)
+    .replace(/\s+/g, ' ')
+    .replace(/(\d)([a-z]{4})/g, '$1 $2');
+  const whole = splitNumber(withoutUnits(line));
+  const townNames = towns.map(town => wordsOf(town).join(' '));
+  return [...whole, ...whole.flatMap(parts => withoutTail(parts, townNames))]
+    .filter(({ words }) => words.length > 0)
+    .map(({ number, words }) => ({ number, name: streetName(words) }));
+}
+
+/** Room for "6707 on North Baythorne" and "Baythorne Road, number 6707". */
+const WORDS_BETWEEN_NUMBER_AND_NAME = 2;
+
+function mentions(words: string[], { number, name }: StreetReading): boolean {
+  const digits: string[] = number?.match(/\d+/g) ?? [];
+  const isNumber = (word: string) =>
+    digits.includes(word.replace(/[a-z]$/, ''));
+  const proper = name.proper.join('');
+  const reach = WORDS_BETWEEN_NUMBER_AND_NAME + 1;
+
+  const namedBetween = (start: number, end: number) => {
+    const written = streetName(words.slice(start, end)).proper.join('');
+    return written === proper || isOneTypoFrom(written, name.proper);
+  };
+  const namedBeside = (place: number) => {
+    for (let gap = 0; gap < reach; gap += 1) {
+      for (let length = 1; length <= name.words.length + 1; length += 1) {
+        const after = place + 1 + gap;
+        const before = place - gap - length;
+        if (
+          namedBetween(after, after + length) ||
+          (before >= 0 && namedBetween(before, before + length))
+        ) {
+          return true;
+        }
+      }
+    }
+    return false;
+  };
+  return words.some((word, place) => isNumber(word) && namedBeside(place));
+}
+
+/** Whether `text` gives away the house number and street of `street`. */
+export function mentionsAddress(text: string, street: string): boolean {
+  const spaced = foldAddress(text)
+    .replace(/(\d)([a-z]{3})/g, '$1 $2')
+    .replace(/([a-z]{2})(\d)/g, '$1 $2');
+  const words = wordsOf(spaced);
+  return readStreet(street).some(reading => mentions(words, reading));
+}
