@@ -1,0 +1,3 @@
+import type { Api } from './endpoint';
+
+export const geoApi = {} as const satisfies Api;

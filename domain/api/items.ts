@@ -1,0 +1,3 @@
+import type { Api } from './endpoint';
+
+export const itemsApi = {} as const satisfies Api;

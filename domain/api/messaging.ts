@@ -1,0 +1,3 @@
+import type { Api } from './endpoint';
+
+export const messagingApi = {} as const satisfies Api;

@@ -1,0 +1,3 @@
+import type { Api } from './endpoint';
+
+export const notificationsApi = {} as const satisfies Api;

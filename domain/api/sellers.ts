@@ -1,0 +1,3 @@
+import type { Api } from './endpoint';
+
+export const sellersApi = {} as const satisfies Api;

@@ -1,0 +1,40 @@
+import type { Point } from './geo';
+import { NEW_SALE_WINDOW_MS } from './limits';
+import type { SaleCard, SaleLocation } from './sale';
+
+/** The moment at which a sale stops being new, even unopened. */
+export const newUntil = (publishedAt: number) =>
+  publishedAt + NEW_SALE_WINDOW_MS;
+
+export function isNewSale(
+  sale: Pick<SaleCard, 'createdAt' | 'opened'>,
+  now: number,
+): boolean {
+  return !sale.opened && now < newUntil(Date.parse(sale.createdAt));
+}
+
+/** Also true of a cached sale whose last block has ended since. */
+export function hasEnded(
+  sale: Pick<SaleCard, 'status' | 'dates'>,
+  now: number,
+): boolean {
+  return (
+    sale.status === 'ended' ||
+    sale.dates.every(block => Date.parse(block.end) <= now)
+  );
+}
+
+/** The house, for a viewer who may see it. */
+export function exactPointOf(location: SaleLocation): Point | null {
+  const { exactLat, exactLng } = location;
+  if (exactLat === undefined || exactLng === undefined) {
+    return null;
+  }
+  return { lat: exactLat, lng: exactLng };
+}
+
+/** The point that lists and the Map use, the same for every viewer. */
+export function publicPointOf(location: SaleLocation): Point {
+  const revealedPoint = location.addressBlurred ? null : exactPointOf(location);
+  return revealedPoint ?? { lat: location.blurLat, lng: location.blurLng };
+}
