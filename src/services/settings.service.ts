@@ -10,7 +10,6 @@ export const settings: Settings = {
   stage: Config.STAGE === 'production' ? 'production' : 'staging',
   version,
   googleMapsKey: Config.GOOGLE_MAPS_ANDROID_KEY || undefined,
-  googleWebClientId: Config.GOOGLE_WEB_CLIENT_ID || undefined,
   googleIosClientId: Config.GOOGLE_IOS_CLIENT_ID || undefined,
   sentryDsn: Config.SENTRY_DSN || undefined,
 };

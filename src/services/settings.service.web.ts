@@ -5,6 +5,5 @@ export const settings: Settings = {
   serverUrl: window.location.origin,
   stage: import.meta.env.PROD ? 'production' : 'staging',
   version,
-  googleWebClientId: import.meta.env.VITE_GOOGLE_WEB_CLIENT_ID || undefined,
   sentryDsn: import.meta.env.VITE_SENTRY_DSN || undefined,
 };

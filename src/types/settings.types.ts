@@ -7,7 +7,6 @@ export interface Settings {
   version: string;
   /** Android's map crashes without it. iOS and browsers need none. */
   googleMapsKey?: string;
-  googleWebClientId?: string;
   googleIosClientId?: string;
   sentryDsn?: string;
 }

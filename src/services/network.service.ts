@@ -1,0 +1,1 @@
+export { recheckConnection, watchConnection } from './network.utils';

@@ -1,0 +1,4 @@
+export type GoogleOutcome =
+  | { status: 'signed-in'; idToken: string }
+  | { status: 'cancelled' }
+  | { status: 'failed' };
