@@ -1,0 +1,45 @@
+import Account from '@material-design-icons/svg/filled/account_circle.svg';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Header } from './Header';
+import { IconButton } from './IconButton';
+import { Logo } from './Logo';
+
+interface Props {
+  title: string;
+  /** One more icon button, before Profile. */
+  action?: ReactNode;
+}
+
+export function TabHeader({ title, action }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Header
+      title={title}
+      left={
+        <View style={styles.logo}>
+          <Logo />
+        </View>
+      }
+      right={
+        <>
+          {action}
+          <IconButton
+            icon={Account}
+            size={28}
+            tone="muted"
+            label={t('common.profile')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { paddingLeft: 8 },
+});
