@@ -1,0 +1,2 @@
+// Metro turns a bundled picture into a number.
+module.exports = 1;
