@@ -1,6 +1,4 @@
-import { DAY_MS, HOUR_MS } from './units';
-
-const MEGABYTE = 1024 * 1024;
+import { DAY_MS, HOUR_MS, MEGABYTE } from './units';
 
 /** Lengths count characters as a person sees them. */
 export const TEXT_LENGTH = {
@@ -46,6 +44,7 @@ export const BLUR_METRES = {
 
 export const RADIUS_KM = { min: 1, max: 50, default: 10 } as const;
 export const PAGE_SIZE = { default: 50, max: 100 } as const;
+export const MAX_SALE_PINS = 10_000;
 export const MAX_PRICE_CENTS = 10_000_000;
 export const NEW_SALE_WINDOW_MS = 48 * HOUR_MS;
 export const OUTBOX_LIFETIME_MS = 24 * HOUR_MS;

@@ -4,3 +4,4 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const METRES_PER_KM = 1000;
 export const CENTS_PER_UNIT = 100;
+export const MEGABYTE = 1024 * 1024;

@@ -1,0 +1,3 @@
+export function maskContacts(text: string): { text: string; masked: boolean } {
+  return { text, masked: false };
+}

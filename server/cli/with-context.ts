@@ -1,0 +1,21 @@
+import {
+  closeContext,
+  openContext,
+  type Context,
+  type ContextOptions,
+} from '../platform/context';
+import { parseSettings, type Settings } from '../platform/settings';
+
+/** Opens the database for one command and closes it afterwards. */
+export async function withContext(
+  work: (context: Context) => Promise<void>,
+  settings: Settings = parseSettings(process.env),
+  options?: ContextOptions,
+) {
+  const context = await openContext(settings, options);
+  try {
+    await work(context);
+  } finally {
+    await closeContext(context);
+  }
+}

@@ -1,0 +1,83 @@
+import { SALE_DATES } from '#domain/limits';
+import { describeDateChange, moveReveal } from '#domain/rescheduling';
+import {
+  findDateProblems,
+  firstStartOf,
+  lastEndOf,
+  toSpan,
+  type DateBlock,
+  type DateRule,
+  type Span,
+} from '#domain/sale-dates';
+import type { SaleChanges } from '#domain/sale-input';
+import { instantOf } from '#domain/wall-clock';
+import { invalid } from '../../platform/errors';
+import type { SaleRow } from '../../platform/tables/sales';
+
+const DATE_MESSAGES: Record<DateRule, string> = {
+  endBeforeStart: 'The end time must be after the start time.',
+  tooLong: `The end must be within ${SALE_DATES.maxBlockDays} days of the start.`,
+  past: 'These hours have already passed.',
+  tooFar: `The sale must start within ${SALE_DATES.maxDaysAhead} days.`,
+  overlap: 'These hours overlap another date.',
+};
+
+interface Revision {
+  before: SaleRow | null;
+  status: SaleRow['status'];
+  timeZone: string;
+  now: number;
+}
+
+export function scheduleSale(
+  blocks: DateBlock[],
+  { before, status, timeZone, now }: Revision,
+): Pick<SaleRow, 'dates' | 'dateChange' | 'endsAt'> {
+  const spans = blocks.map(block => toSpan(block, timeZone));
+  const published = before?.status === 'active' ? before : null;
+  const settled = status === 'draft' ? spans : (published?.dates ?? []);
+
+  const problems = findDateProblems(spans, { now, timeZone, settled });
+  if (problems.length > 0) {
+    const fields = problems.map(({ index, field, rule }) => [
+      `dates.${index}.${field}`,
+      DATE_MESSAGES[rule],
+    ]);
+    throw invalid(Object.fromEntries(fields));
+  }
+
+  const dates = spans.toSorted((a, b) => a.start - b.start);
+  return {
+    dates,
+    dateChange: published && describeDateChange(published, dates, now),
+    endsAt: lastEndOf(dates),
+  };
+}
+
+export function scheduleReveal(
+  { addressBlurred, revealAt }: SaleChanges,
+  dates: Span[],
+  { before, timeZone, now }: Revision,
+): Pick<SaleRow, 'addressBlurred' | 'revealAt'> {
+  const isBlurred = addressBlurred ?? before?.addressBlurred ?? true;
+  if (!isBlurred) {
+    return { addressBlurred: false, revealAt: null };
+  }
+
+  let time = revealAt ? instantOf(revealAt, timeZone) : null;
+  if (revealAt === undefined && before?.revealAt) {
+    const opening = {
+      from: firstStartOf(before.dates),
+      to: firstStartOf(dates),
+    };
+    time = moveReveal(before.revealAt, opening, timeZone);
+  }
+
+  // A reveal that has already happened must not undo a request to blur again.
+  const isSpent =
+    time !== null && time <= now && (!revealAt || time === before?.revealAt);
+  return {
+    addressBlurred: true,
+    revealAt: addressBlurred && isSpent ? null : time,
+  };
+}

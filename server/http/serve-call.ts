@@ -1,0 +1,82 @@
+import type { Endpoint } from '#domain/api/endpoint';
+import type { Request, RequestHandler, Response } from 'express';
+import { findMember } from '../features/accounts/sessions';
+import type { RawReply } from '../features/route';
+import type { Context } from '../platform/context';
+import { parseOrRefuse, unauthenticated } from '../platform/errors';
+import { GUEST, requireAccess, type Viewer } from '../policy/viewer';
+import { readJson, readUpload } from './request-body';
+
+export type Handler = (call: object) => unknown;
+
+/** Takes one request through sign-in, access, validation and its handler. */
+export function serveCall(
+  context: Context,
+  name: string,
+  endpoint: Endpoint,
+  handler: Handler,
+): RequestHandler {
+  const { access, params, query, body, upload } = endpoint;
+
+  return async (request, response) => {
+    logWhenDone(context, name, response);
+    // The app sets its clock by this.
+    response.setHeader('Date', new Date(context.clock.now()).toUTCString());
+    response.setHeader('Cache-Control', 'no-store');
+
+    const viewer = await identify(context, request);
+    requireAccess(viewer, access);
+
+    const reply = await handler({
+      context,
+      viewer,
+      clientAddress: request.ip ?? '',
+      origin:
+        context.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
+      params: params && parseOrRefuse(params, request.params),
+      query: query && parseOrRefuse(query, request.query),
+      body: body && parseOrRefuse(body, await readJson(request, response)),
+      file: upload && (await readUpload(request, response, upload)),
+    });
+    send(response, endpoint, reply);
+  };
+}
+
+/** A token that no longer works is refused everywhere, so the app signs out. */
+async function identify(context: Context, request: Request): Promise<Viewer> {
+  const { authorization } = request.headers;
+  const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) {
+    return GUEST;
+  }
+  const member = await findMember(context, token);
+  if (!member) {
+    throw unauthenticated();
+  }
+  return member;
+}
+
+function send(response: Response, endpoint: Endpoint, reply: unknown) {
+  if (endpoint.produces) {
+    const { body, status = 200, headers = {} } = reply as RawReply;
+    response.status(status).type(endpoint.produces).set(headers).send(body);
+  } else if (endpoint.response) {
+    const json = Buffer.isBuffer(reply)
+      ? reply
+      : Buffer.from(JSON.stringify(reply));
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.setHeader('Content-Length', json.length);
+    response.end(json);
+  } else {
+    response.status(204).end();
+  }
+}
+
+/** Logs the call's name, since its URL may hold coordinates or a search. */
+function logWhenDone({ log }: Context, call: string, response: Response) {
+  const startedAt = performance.now();
+  response.on('finish', () => {
+    const ms = Math.round(performance.now() - startedAt);
+    log.info({ call, status: response.statusCode, ms });
+  });
+}

@@ -1,0 +1,40 @@
+import knex, { type Knex } from 'knex';
+import { join } from 'node:path';
+import { codeOf, OperatorError } from '../errors';
+import type { Settings } from '../settings';
+import { migrate } from './migrate';
+import { postgresConfig } from './postgres';
+import { sqliteConfig } from './sqlite';
+
+export const sqliteFileIn = (dataDir: string) => join(dataDir, 'yard-sale.db');
+
+// Knex prints the errors that it also throws, unredacted.
+const QUIET = { warn() {}, error() {} };
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(settings: Settings): Promise<Knex> {
+  const config = settings.DATABASE_URL
+    ? postgresConfig(settings.DATABASE_URL)
+    : sqliteConfig(sqliteFileIn(settings.DATA_DIR));
+  const db = knex({ ...config, compileSqlOnError: false, log: QUIET });
+  try {
+    await checkConnection(db, settings);
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+async function checkConnection(db: Knex, settings: Settings) {
+  try {
+    await db.raw('select 1');
+  } catch (error) {
+    const where = settings.DATABASE_URL
+      ? 'DATABASE_URL'
+      : sqliteFileIn(settings.DATA_DIR);
+    const reason = (error instanceof Error && error.message) || codeOf(error);
+    throw new OperatorError(`Cannot open the database at ${where}: ${reason}.`);
+  }
+}

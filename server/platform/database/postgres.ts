@@ -1,0 +1,23 @@
+import type { Knex } from 'knex';
+import pg from 'pg';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+// Times and counts are bigints, and far below what a number holds exactly.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function postgresConnection(connectionString: string) {
+  return {
+    connectionString,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  };
+}
+
+export function postgresConfig(url: string): Knex.Config {
+  return {
+    client: 'pg',
+    connection: postgresConnection(url),
+    pool: { min: 0, max: 10 },
+  };
+}

@@ -1,0 +1,54 @@
+import type { Knex } from 'knex';
+import type { Viewer } from './viewer';
+
+/** A condition to pass to `.where()`, so that paging sees only what is shown. */
+type Scope = (query: Knex.QueryBuilder) => void;
+
+/** Selects, as `id`, everyone on the other side of a block from the user. */
+export function selectBlockedIds(query: Knex.QueryBuilder, userId: string) {
+  return query
+    .select({ id: 'blockedId' })
+    .from('blocks')
+    .where('blockerId', userId)
+    .unionAll(reverse => {
+      reverse
+        .select({ id: 'blockerId' })
+        .from('blocks')
+        .where('blockedId', userId);
+    });
+}
+
+/** Rows whose user, in `userColumn`, has no block with the viewer either way. */
+export function notBlocked(viewer: Viewer, userColumn: string): Scope {
+  return query => {
+    if (viewer.kind === 'member') {
+      query.whereNotIn(userColumn, ids => selectBlockedIds(ids, viewer.id));
+    }
+  };
+}
+
+/** Published posts with no hold on them or on their seller. */
+export function shownToPublic(table: 'sales' | 'items'): Scope {
+  return query => {
+    query
+      .whereNot(`${table}.status`, 'draft')
+      .whereNull(`${table}.moderation`)
+      .whereNotExists(heldSeller => {
+        heldSeller
+          .from({ seller: 'users' })
+          .whereRaw('seller.id = ??', [`${table}.sellerId`])
+          .whereNotNull('seller.moderation');
+      });
+  };
+}
+
+/** The posts that the viewer may read: public ones, and all of their own. */
+export function visibleTo(viewer: Viewer, table: 'sales' | 'items'): Scope {
+  const sellerColumn = `${table}.sellerId`;
+  return query => {
+    query.where(shownToPublic(table)).where(notBlocked(viewer, sellerColumn));
+    if (viewer.kind === 'member') {
+      query.orWhere(sellerColumn, viewer.id);
+    }
+  };
+}
