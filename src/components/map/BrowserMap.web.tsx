@@ -1,0 +1,112 @@
+import {
+  Marker,
+  type Map as MapLibreMap,
+  type MapMouseEvent,
+  type MarkerOptions,
+} from 'maplibre-gl';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Bounds } from '#domain/bounds';
+import type { Point } from '#domain/geo';
+import type { MapCanvasProps, Viewport } from '../../types/map.types';
+import './browser-map.css';
+import { AddMarkerContext } from './MapMarker.web';
+import { MapNote } from './MapNote.web';
+import { useBlurAreas } from './useBlurAreas.web';
+import { useMapLibre } from './useMapLibre.web';
+
+const UNCOVERED = { top: 0, bottom: 0 };
+
+function viewportOf(map: MapLibreMap, covered: typeof UNCOVERED): Viewport {
+  const { clientWidth, clientHeight } = map.getContainer();
+  const { lat, lng } = map
+    .unproject([
+      clientWidth / 2,
+      (clientHeight + covered.top - covered.bottom) / 2,
+    ])
+    .wrap();
+  const [[west, south], [east, north]] = map.getBounds().toArray();
+  return {
+    centre: { lat, lng },
+    bounds: { west, south, east, north },
+    zoom: map.getZoom(),
+  };
+}
+
+export function BrowserMap({
+  label,
+  focus,
+  covered = UNCOVERED,
+  still,
+  blurAreas,
+  onSettled,
+  onPress,
+  children,
+}: MapCanvasProps) {
+  const { t } = useTranslation();
+  const { container, map, isUnsupported } = useMapLibre(!still);
+  const [centre, setCentre] = useState<Point>();
+  useBlurAreas(map, blurAreas);
+
+  const reportViewport = useEffectEvent(() => {
+    // A screen under another one has no size, and so no view to report.
+    if (map?.getContainer().clientWidth) {
+      const viewport = viewportOf(map, covered);
+      setCentre(viewport.centre);
+      onSettled?.(viewport);
+    }
+  });
+
+  const reportPress = useEffectEvent(
+    ({ lngLat, originalEvent }: MapMouseEvent) => {
+      if (originalEvent.target === map?.getCanvas()) {
+        const { lat, lng } = lngLat.wrap();
+        onPress?.({ lat, lng });
+      }
+    },
+  );
+
+  const show = useEffectEvent(({ west, south, east, north }: Bounds) => {
+    map?.fitBounds([west, south, east, north], {
+      padding: { ...covered, left: 0, right: 0 },
+      animate: centre !== undefined,
+      linear: true,
+    });
+  });
+
+  useEffect(() => {
+    const listeners = [
+      map?.on('moveend', () => reportViewport()),
+      map?.on('click', event => reportPress(event)),
+    ];
+    return () => listeners.forEach(listener => listener?.unsubscribe());
+  }, [map]);
+
+  useEffect(() => show(focus), [map, focus]);
+
+  useEffect(() => {
+    map?.getCanvas().setAttribute('aria-label', label);
+    map
+      ?.getContainer()
+      .style.setProperty('--covered-bottom', `${covered.bottom}px`);
+  }, [map, label, covered.bottom]);
+
+  const addMarker = useMemo(
+    () =>
+      map
+        ? (options: MarkerOptions) =>
+            new Marker(options).setLngLat(map.getCenter()).addTo(map)
+        : null,
+    [map],
+  );
+
+  return (
+    <AddMarkerContext value={addMarker}>
+      <div ref={container} />
+      {isUnsupported && (
+        <MapNote text={t('map.notes.unsupported')} bottom={covered.bottom} />
+      )}
+      {children}
+    </AddMarkerContext>
+  );
+}
