@@ -1,48 +1,31 @@
 import { NEW_SALE_WINDOW_MS } from '#domain/limits';
+import { chunk } from 'es-toolkit';
 import { inTransaction, type Context } from '../../platform/context';
 import type { Member } from '../../policy/viewer';
 import { reviseMarks } from '../../policy/viewer-marks';
 
 const SALE_IDS_PER_EVENT = 150;
 
-/** Skips sales that are gone or no longer new: those need no record. */
-export function markOpened(outer: Context, viewer: Member, saleIds: string[]) {
-  return inTransaction(outer, async context => {
-    const { db, clock } = context;
-    const stillNew = db('sales')
-      .join('users', 'users.id', db.raw('?', [viewer.id]))
-      .select('users.id', 'sales.id', 'sales.createdAt')
-      .whereIn('sales.id', saleIds)
-      .whereNot('sales.status', 'draft')
-      .where('sales.createdAt', '>', clock.now() - NEW_SALE_WINDOW_MS);
-    await db
-      .into(
-        db.raw('?? (??, ??, ??)', [
-          'openedSales',
-          'userId',
-          'saleId',
-          'publishedAt',
-        ]),
-      )
-      .insert(stillNew)
-      .onConflict()
-      .ignore();
-    await tellOtherDevices(context, viewer.id, saleIds, true);
-  });
-}
-
-export function unmarkOpened(
+/** Marks or unmarks sales as opened, and tells the viewer's other devices. */
+export function setOpened(
   outer: Context,
-  viewer: Member,
-  saleIds: string[],
+  { id: userId }: Member,
+  allSaleIds: string[],
+  opened: boolean,
 ) {
+  const write = opened ? addRecords : removeRecords;
   return inTransaction(outer, async context => {
-    await context
-      .db('openedSales')
-      .where({ userId: viewer.id })
-      .whereIn('saleId', saleIds)
-      .delete();
-    await tellOtherDevices(context, viewer.id, saleIds, false);
+    const { db, bus } = context;
+    await reviseMarks(db, userId);
+    for (const saleIds of chunk(allSaleIds, SALE_IDS_PER_EVENT)) {
+      await write(context, userId, saleIds);
+      await bus.publish(db, {
+        type: 'opened:changed',
+        userId,
+        saleIds,
+        opened,
+      });
+    }
   });
 }
 
@@ -52,15 +35,32 @@ export async function pruneOpened({ db, clock }: Context) {
     .delete();
 }
 
-async function tellOtherDevices(
-  { db, bus }: Context,
+/** Skips sales that are gone or no longer new: those need no record. */
+async function addRecords(
+  { db, clock }: Context,
   userId: string,
-  allSaleIds: string[],
-  opened: boolean,
+  saleIds: string[],
 ) {
-  await reviseMarks(db, userId);
-  for (let from = 0; from < allSaleIds.length; from += SALE_IDS_PER_EVENT) {
-    const saleIds = allSaleIds.slice(from, from + SALE_IDS_PER_EVENT);
-    await bus.publish(db, { type: 'opened:changed', userId, saleIds, opened });
+  const stillNew = await db('sales')
+    .select('id', 'createdAt')
+    .whereIn('id', saleIds)
+    .whereNot({ status: 'draft' })
+    .where('createdAt', '>', clock.now() - NEW_SALE_WINDOW_MS)
+    .forKeyShare();
+  const records = stillNew.map(sale => ({
+    userId,
+    saleId: sale.id,
+    publishedAt: sale.createdAt,
+  }));
+  if (records.length > 0) {
+    await db('openedSales').insert(records).onConflict().ignore();
   }
+}
+
+async function removeRecords(
+  { db }: Context,
+  userId: string,
+  saleIds: string[],
+) {
+  await db('openedSales').where({ userId }).whereIn('saleId', saleIds).delete();
 }

@@ -1,7 +1,7 @@
 import type { salesApi } from '#domain/api/sales';
 import type { Routes } from '../route';
 import { listNearbySales, listSalePins } from './nearby/nearby.service';
-import { markOpened, unmarkOpened } from './opened';
+import { setOpened } from './opened';
 import { toSale, toSaleCards } from './sale.view';
 import { changeSale, createSale, deleteSale } from './sales.service';
 import { findSalesOf, getVisibleSale, newestSalesFirst } from './sales.store';
@@ -43,8 +43,8 @@ export const salesRoutes: Routes<typeof salesApi> = {
     deleteSale(context, viewer, params.id),
 
   markOpened: ({ context, viewer, body }) =>
-    markOpened(context, viewer, body.saleIds),
+    setOpened(context, viewer, body.saleIds, true),
 
   unmarkOpened: ({ context, viewer, query, body }) =>
-    unmarkOpened(context, viewer, [...query.saleIds, ...body.saleIds]),
+    setOpened(context, viewer, [...query.saleIds, ...body.saleIds], false),
 };
