@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import {
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  timestampSchema,
+} from './fields';
+import { TEXT_LENGTH } from './limits';
+import { photoUrlSchema } from './photo';
+import { paragraphsSchema } from './text';
+
+export const messageKindSchema = z.enum(['text', 'photo', 'address']);
+
+export const sharedAddressSchema = z.object({
+  street: z.string(),
+  town: z.string(),
+  postalCode: z.string(),
+  exactLat: latitudeSchema,
+  exactLng: longitudeSchema,
+  pinApproximate: z.boolean(),
+});
+
+export const messageSchema = z.object({
+  id: idSchema,
+  threadId: idSchema,
+  senderId: idSchema,
+  kind: messageKindSchema,
+  body: z.string(),
+  photoUrl: photoUrlSchema.optional(),
+  saleId: idSchema.optional().describe('The sale whose address was shared'),
+  address: sharedAddressSchema
+    .optional()
+    .describe('Present for as long as the reader may see it'),
+  masked: z.boolean().describe('Contact details were taken out of the body'),
+  hidden: z.boolean().describe('Its content is withheld by moderation'),
+  createdAt: timestampSchema,
+});
+
+export const newMessageSchema = z.object({
+  id: idSchema.describe('Repeating it acknowledges the first result'),
+  threadId: idSchema,
+  kind: messageKindSchema,
+  body: paragraphsSchema(TEXT_LENGTH.message).optional(),
+  photoUrl: photoUrlSchema.optional(),
+});
+
+export type Message = z.infer<typeof messageSchema>;
+export type MessageKind = Message['kind'];
+export type NewMessage = z.infer<typeof newMessageSchema>;
+export type SharedAddress = z.infer<typeof sharedAddressSchema>;
