@@ -21,3 +21,9 @@ export function parsePostalCode(typed: string, country: string): string | null {
   const parts = pattern.exec(compact)?.slice(1);
   return parts ? parts.filter(Boolean).join(' ') : null;
 }
+
+/**
+ * The part of a parsed code that covers a neighbourhood: all of a ZIP code,
+ * but only the first half where a whole code is one side of one block.
+ */
+export const districtOf = (postalCode: string) => postalCode.replace(/ .*/, '');

@@ -1,4 +1,10 @@
-import { DIRECTIONS, OTHER_WORDS, STREET_TYPES, TITLES } from './street-words';
+import {
+  DIRECTIONS,
+  OTHER_WORDS,
+  STREET_TYPES,
+  TITLES,
+  wordsOf,
+} from './street-words';
 
 /** A street's name with its abbreviations written out. */
 export interface StreetName {
@@ -7,6 +13,7 @@ export interface StreetName {
   key: string;
   /** What is left without types and directions: "joppa" of West Joppa Road. */
   proper: string[];
+  properKey: string;
   /** The types and directions. */
   qualifiers: string[];
 }
@@ -48,12 +55,23 @@ export function streetName(foldedWords: string[]): StreetName {
   const plain = words.filter(word => !isQualifier(word));
   // North Avenue and Circle Road are named by their first word.
   const named = plain.length > 0;
+  const proper = named ? plain : words.slice(0, 1);
   return {
     words,
     key: words.join(''),
-    proper: named ? plain : words.slice(0, 1),
+    proper,
+    properKey: proper.join(''),
     qualifiers: named ? words.filter(isQualifier) : words.slice(1),
   };
+}
+
+export const parseStreetName = (written: string) =>
+  streetName(wordsOf(written));
+
+/** Without umlauts at hand, people type Müller as Muller or as Mueller. */
+export function spellingsOf(written: string): StreetName[] {
+  const spelledOut = written.replace(/[äöü]/gi, '$&e');
+  return [...new Set([written, spelledOut])].map(parseStreetName);
 }
 
 /** Where one letter was dropped, added, changed or swapped; else -1. */
@@ -84,8 +102,11 @@ function wordAt(words: string[], place: number): string {
 
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
-export function isOneTypoFrom(typed: string, realWords: string[]): boolean {
-  const real = realWords.join('');
+export function isOneTypoFrom(
+  typed: string,
+  real: string,
+  realWords: string[],
+): boolean {
   const place = placeOfTypo(typed, real);
   return (
     place >= 0 &&
@@ -102,15 +123,16 @@ export function likeness(typed: StreetName, real: StreetName): Likeness | null {
   if (typed.key === real.key) {
     return 'same';
   }
-  if (isOneTypoFrom(typed.key, real.words)) {
+  if (isOneTypoFrom(typed.key, real.key, real.words)) {
     return 'typo';
   }
   if (!typed.qualifiers.every(word => real.qualifiers.includes(word))) {
     return null;
   }
-  const proper = typed.proper.join('');
-  if (proper === real.proper.join('')) {
+  if (typed.properKey === real.properKey) {
     return 'partial';
   }
-  return isOneTypoFrom(proper, real.proper) ? 'partialTypo' : null;
+  return isOneTypoFrom(typed.properKey, real.properKey, real.proper)
+    ? 'partialTypo'
+    : null;
 }

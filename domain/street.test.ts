@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { mentionsAddress, readStreet } from './street';
-import { likeness, streetName } from './street-name';
-import { wordsOf } from './street-words';
+import { likeness, parseStreetName as named } from './street-name';
 
-const named = text => streetName(wordsOf(text));
 const readings = (typed, towns) =>
   readStreet(typed, towns).map(({ number, name }) => [number, name.key]);
 

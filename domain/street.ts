@@ -1,4 +1,5 @@
 import { isOneTypoFrom, streetName, type StreetName } from './street-name';
+import { parseHouseNumber } from './street-number';
 import { DIRECTIONS, foldAddress, STREET_TYPES, wordsOf } from './street-words';
 
 /** One way to understand a typed street line. */
@@ -6,6 +7,8 @@ export interface StreetReading {
   /** As `parseHouseNumber` spells it: "12", "12b", "37-12". */
   number: string | null;
   name: StreetName;
+  /** Whether its last words were taken for a town, a state or a unit. */
+  isCutShort: boolean;
 }
 
 interface Parts {
@@ -33,14 +36,6 @@ const NUMBER_FIRST = [JOINED, SPACED].map(
 const NUMBER_LATER = [SPACED, JOINED].map(
   number => new RegExp(`(${number})\\b`, 'g'),
 );
-
-/** One spelling for "12 B", "12-b" and "012B". */
-export function parseHouseNumber(typed: string): string {
-  return foldAddress(typed)
-    .replace(/ +1\/2/, '½')
-    .replace(/\s|-(?=[a-z])/g, '')
-    .replace(/^0+(?=\d)/, '');
-}
 
 function withoutUnits(line: string): string {
   const plain = line.replace(UNIT, ',').replace(NUMBER_WORD, '');
@@ -125,7 +120,11 @@ export function readStreet(
   const townNames = towns.map(town => wordsOf(town).join(' '));
   return [...whole, ...whole.flatMap(parts => withoutTail(parts, townNames))]
     .filter(({ words }) => words.length > 0)
-    .map(({ number, words }) => ({ number, name: streetName(words) }));
+    .map(parts => ({
+      number: parts.number,
+      name: streetName(parts.words),
+      isCutShort: !whole.includes(parts),
+    }));
 }
 
 /** Room for "6707 on North Baythorne" and "Baythorne Road, number 6707". */
@@ -135,12 +134,12 @@ function mentions(words: string[], { number, name }: StreetReading): boolean {
   const digits: string[] = number?.match(/\d+/g) ?? [];
   const isNumber = (word: string) =>
     digits.includes(word.replace(/[a-z]$/, ''));
-  const proper = name.proper.join('');
+  const { proper, properKey } = name;
   const reach = WORDS_BETWEEN_NUMBER_AND_NAME + 1;
 
   const namedBetween = (start: number, end: number) => {
-    const written = streetName(words.slice(start, end)).proper.join('');
-    return written === proper || isOneTypoFrom(written, name.proper);
+    const written = streetName(words.slice(start, end)).properKey;
+    return written === properKey || isOneTypoFrom(written, properKey, proper);
   };
   const namedBeside = (place: number) => {
     for (let gap = 0; gap < reach; gap += 1) {
