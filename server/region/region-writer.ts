@@ -42,7 +42,7 @@ export function createRegionWriter(database: Database) {
     database.exec(`create table ${name} (${COLUMNS[name]})`);
     const values = COLUMNS[name].replace(/\w+/g, '@$&');
     const insert = database.prepare(`insert into ${name} values (${values})`);
-    return (row: Row) => void insert.run(row);
+    return (row: Row) => insert.run(row);
   }
 
   const addRange = createTable<{ streetId: number; json: string }>('ranges');

@@ -79,7 +79,7 @@ function openRegion(edition: Edition) {
       ranges.all(streetId).map((json): NumberRange => JSON.parse(json)),
     townsWithin: (bounds: Bounds) => towns.all(bounds),
     tile: ({ z, x, y }: Tile) => tile.get({ z, x, y }),
-    close: () => void database.close(),
+    close: () => database.close(),
   };
 }
 
