@@ -30,7 +30,10 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   ignorePatterns: ['dist', 'data', 'data-demo', 'android', 'ios'],
-  settings: { 'import/resolver': { typescript: true } },
+  settings: {
+    'import/ignore': ['node_modules'],
+    'import/resolver': { typescript: true },
+  },
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': [

@@ -1,5 +1,6 @@
 import {
   DIRECTIONS,
+  NUMBER_WORDS,
   OTHER_WORDS,
   STREET_TYPES,
   TITLES,
@@ -48,7 +49,7 @@ function splitCompound(word: string): string[] {
     .split(' ');
 }
 
-export function streetName(foldedWords: string[]): StreetName {
+function nameOf(foldedWords: string[]): StreetName {
   const words = foldedWords
     .flatMap(splitCompound)
     .map((word, index, all) => writeOut(word, all[index + 1]));
@@ -65,13 +66,24 @@ export function streetName(foldedWords: string[]): StreetName {
   };
 }
 
+export const streetName = (foldedWords: string[]) =>
+  nameOf(foldedWords.map(word => NUMBER_WORDS.get(word) ?? word));
+
 export const parseStreetName = (written: string) =>
   streetName(wordsOf(written));
 
-/** Without umlauts at hand, people type Müller as Muller or as Mueller. */
+/**
+ * The forms of a real name to compare typing with. Müller is typed Muller or
+ * Mueller, and a typo in Seven Mile shows only while Seven is still a word.
+ */
 export function spellingsOf(written: string): StreetName[] {
   const spelledOut = written.replace(/[äöü]/gi, '$&e');
-  return [...new Set([written, spelledOut])].map(parseStreetName);
+  const names = [
+    parseStreetName(written),
+    parseStreetName(spelledOut),
+    nameOf(wordsOf(written)),
+  ];
+  return [...new Map(names.map(name => [name.key, name])).values()];
 }
 
 /** Where one letter was dropped, added, changed or swapped; else -1. */

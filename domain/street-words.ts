@@ -28,7 +28,9 @@ export const OTHER_WORDS = spellings(`
   hills hls, hollow holw, junction jct, junior jr, lake lk, landing lndg,
   manor mnr, meadow mdw, meadows mdws, mount mt, mountain mtn, park pk,
   point pt, ridge rdg, sainte ste, saint sankt, spring spg, springs spgs,
-  station sta, trace trce, valley vly, view vw, village vlg, doctor doktor,
+  station sta, trace trce, valley vly, view vw, village vlg, doctor doktor`);
+
+export const NUMBER_WORDS = spellings(`
   1 first, 2 second, 3 third, 4 fourth, 5 fifth, 6 sixth, 7 seventh, 8 eighth,
   9 ninth, 10 tenth, 11 eleventh, 12 twelfth, 1 one, 2 two, 3 three, 4 four,
   5 five, 6 six, 7 seven, 8 eight, 9 nine, 10 ten`);

@@ -127,6 +127,17 @@ export function readStreet(
     }));
 }
 
+/** The line without its unit or a town after a comma, for a stricter geocoder. */
+export function plainStreet(typed: string): string {
+  const parts = withoutUnits(typed.toLowerCase()).split(',');
+  const last = parts.findIndex(part => /[a-z]{2}/.test(part));
+  const number = parts[last + 1]?.match(/^ *\d{1,4}[a-z]? *$/) ?? [];
+  return [...parts.slice(0, last + 1), ...number]
+    .join(' ')
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
 /** Room for "6707 on North Baythorne" and "Baythorne Road, number 6707". */
 const WORDS_BETWEEN_NUMBER_AND_NAME = 2;
 

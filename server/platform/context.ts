@@ -52,7 +52,7 @@ export async function closeContext({ resources, bus, db }: Context) {
   await db.destroy();
 }
 
-async function prepareDataFolder(folder: string) {
+export async function prepareDataFolder(folder: string) {
   try {
     await mkdir(folder, { recursive: true, mode: OWNER_ONLY });
     await access(folder, constants.W_OK);

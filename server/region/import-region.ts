@@ -17,7 +17,7 @@ import { ExtractReader } from './osm/extract-reader';
 import { readPbf } from './osm/pbf-reader';
 import { writePbf } from './osm/pbf-writer';
 import type { RegionSummary } from './records';
-import { RegionError } from './region-error';
+import { OperatorError } from '../platform/errors';
 import {
   createRegionWriter,
   openForBulkWriting,
@@ -57,7 +57,7 @@ function regionName({ file, name }: ImportRequest): string {
   const written = name ?? basename(file).replace(/(\.osm)?\.\w+$/i, '');
   const words = foldAddress(written).match(/\w+/g);
   if (!words) {
-    throw new RegionError(
+    throw new OperatorError(
       'Give the region a --name in Latin letters or digits.',
     );
   }
@@ -67,10 +67,10 @@ function regionName({ file, name }: ImportRequest): string {
 async function checkFile({ file, area }: ImportRequest): Promise<void> {
   const found = await stat(file).catch(() => undefined);
   if (!found?.isFile()) {
-    throw new RegionError(`There is no file at ${file}.`);
+    throw new OperatorError(`There is no file at ${file}.`);
   }
   await access(file, constants.R_OK).catch(() => {
-    throw new RegionError(`This account may not read ${file}.`);
+    throw new OperatorError(`This account may not read ${file}.`);
   });
   const megabytes = Math.round(found.size / 1e6);
   if (!area && megabytes > MAX_WHOLE_FILE_MB) {
@@ -83,7 +83,7 @@ async function checkFile({ file, area }: ImportRequest): Promise<void> {
 function writeAddresses({ request, addresses, region, progress }: Job): void {
   addresses.writeTo(region, progress('Addresses'));
   if (addresses.counts.streets === 0) {
-    throw new RegionError(
+    throw new OperatorError(
       request.area
         ? 'The file has no streets in that area. Check --near, or that --bbox reads WEST,SOUTH,EAST,NORTH.'
         : 'The file has no named streets or addresses.',

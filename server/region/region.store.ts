@@ -89,7 +89,6 @@ export type Region = ReturnType<typeof openRegion>;
 export function watchRegions(dataDir: string) {
   let open: Region[] = [];
   return {
-    /** Newest first. Read from them before the next `await`, which may close one. */
     current(): Region[] {
       const before = open;
       open = currentEditions(dataDir).map(

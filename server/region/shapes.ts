@@ -1,3 +1,4 @@
+import { boundsOf, centreOf, contains } from '#domain/bounds';
 import { metresBetween, type Point } from '#domain/geo';
 
 export type Line = Point[];
@@ -32,6 +33,27 @@ export function pointAlong(line: Line, share: number): Point {
     throw new Error('A line needs at least one point');
   }
   return end;
+}
+
+/** The centre of gravity of an outline, or the middle of what encloses nothing. */
+export function centroidOf(outline: Line): Point {
+  const middle = centreOf(boundsOf(outline));
+  const corners = outline.map(({ lat, lng }) => ({
+    lat: lat - middle.lat,
+    lng: lng - middle.lng,
+  }));
+  const sum = { weight: 0, lat: 0, lng: 0 };
+  for (const { from, to } of segmentsOf([...corners, ...corners.slice(0, 1)])) {
+    const area = from.lng * to.lat - to.lng * from.lat;
+    sum.weight += 3 * area;
+    sum.lat += (from.lat + to.lat) * area;
+    sum.lng += (from.lng + to.lng) * area;
+  }
+  const centroid = {
+    lat: middle.lat + sum.lat / sum.weight,
+    lng: middle.lng + sum.lng / sum.weight,
+  };
+  return contains(boundsOf(outline), centroid) ? centroid : middle;
 }
 
 function gapBetween(from: Point | undefined, to: Point | undefined): number {

@@ -1,7 +1,7 @@
 import { boundsAround, boundsOf, contains } from '#domain/bounds';
 import type { Point } from '#domain/geo';
 import { districtOf } from '#domain/postal-code';
-import { builtInDistricts, nearest } from '../gazetteer';
+import { builtInCentre, builtInDistricts, nearest } from '../gazetteer';
 import { once } from '../once';
 import type { RegionWriter } from '../region-writer';
 import { Grid } from './grid';
@@ -122,7 +122,10 @@ export class PostalMap {
     ]);
     for (const [code, members] of areas) {
       const typical = withoutOutliers(members);
-      const town = mostCommon(typical.map(sample => sample.town));
+      const town = mostCommon([
+        ...typical.map(sample => sample.town),
+        builtInCentre(code, this.country)?.town ?? null,
+      ]);
       region.addPostalArea({
         code,
         town,

@@ -7,7 +7,7 @@ import { contains, type Bounds } from '#domain/bounds';
 import { pointSchema } from '#domain/fields';
 import { parsePostalCode } from '#domain/postal-code';
 import { RANGE_STEPS } from '../records';
-import { RegionError } from '../region-error';
+import { OperatorError } from '../../platform/errors';
 import type { AddressBuilder } from './address-builder';
 
 const MAX_ROW_BYTES = 1024 * 1024;
@@ -42,7 +42,7 @@ const rowSchema = z.object({
 function checkColumns(header: string[]): string[] {
   const expected = Object.keys(rowSchema.shape);
   if (!expected.every(column => header.includes(column))) {
-    throw new RegionError(
+    throw new OperatorError(
       `This is not a TIGER address file. Its first line must name the columns ${expected.join(';')}.`,
     );
   }
@@ -50,7 +50,7 @@ function checkColumns(header: string[]): string[] {
 }
 
 const damagedAt = (line: unknown) =>
-  new RegionError(
+  new OperatorError(
     `The file is damaged or truncated at line ${line}. Download it again.`,
   );
 

@@ -1,12 +1,17 @@
 import type { Database } from 'better-sqlite3';
-import { boundsOf, centreOf, contains, type Bounds } from '#domain/bounds';
+import { centreOf, contains, type Bounds } from '#domain/bounds';
 import type { Point } from '#domain/geo';
 import type { AddressBuilder } from '../addresses/address-builder';
 import { OsmAddresses } from '../addresses/osm-addresses';
 import { MAX_NODES, tooLarge } from '../limits';
 import { once } from '../once';
 import { isDrivable, RoadExtract } from '../roads/road-extract';
-import { assemblePolygons, encloses, type Polygon } from '../shapes';
+import {
+  assemblePolygons,
+  centroidOf,
+  encloses,
+  type Polygon,
+} from '../shapes';
 import {
   areaFeature,
   label,
@@ -128,16 +133,18 @@ export class ExtractReader {
               type === 'way' && (role === 'inner') === areHoles,
           )
           .map(({ ref }) => this.geometry.pointsOfWay(ref));
-      const outlines = ways(false);
-      this.addAddress(relation, outlines.flat());
-      this.addArea(tags, () => assemblePolygons(outlines, ways(true)));
+      const shape = once(() => assemblePolygons(ways(false), ways(true)));
+      this.addArea(tags, shape);
+      if (tags['addr:housenumber']) {
+        this.addAddress(relation, shape()[0]?.[0] ?? []);
+      }
     }
   }
 
   private addAddress(element: OsmElement, outline: Point[]): void {
     const number = element.tags?.['addr:housenumber'];
     if (number && outline.length > 0) {
-      const point = centreOf(boundsOf(outline));
+      const point = centroidOf(outline);
       this.osmAddresses.addNumbered(element, point);
       this.tiles.add(
         label({ kind: 'house', name: number, minZoom: REGION_ZOOM.max }, point),
@@ -157,8 +164,7 @@ export class ExtractReader {
     }
   }
 
-  private addArea(tags: Tags, makeShape: () => Polygon[]): void {
-    const shape = once(makeShape);
+  private addArea(tags: Tags, shape: () => Polygon[]): void {
     const area = areaFeature(tags, shape);
     this.tiles.add(area);
     if (!area || !tags.name || tags.building) {

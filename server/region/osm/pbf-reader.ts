@@ -2,7 +2,7 @@ import { open, type FileHandle } from 'node:fs/promises';
 import { inflateSync } from 'node:zlib';
 import { parse } from 'osm-pbf-parser-node';
 import { PbfReader } from 'pbf';
-import { RegionError } from '../region-error';
+import { OperatorError } from '../../platform/errors';
 import { ELEMENT_TYPES, type OsmElement } from './elements';
 
 // The library decodes each block. Its own stream throws where nothing can catch
@@ -19,15 +19,15 @@ const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 const SIGNATURE_WITHIN_BYTES = 32;
 
 const notPbf = () =>
-  new RegionError(
+  new OperatorError(
     'This is not an OpenStreetMap .osm.pbf file. Convert an XML extract with: osmium cat FILE.osm -o FILE.osm.pbf',
   );
 const truncated = () =>
-  new RegionError('The file is truncated. Download it again.');
+  new OperatorError('The file is truncated. Download it again.');
 const damaged = () =>
-  new RegionError('The file is damaged. Download it again.');
+  new OperatorError('The file is damaged. Download it again.');
 const unsorted = () =>
-  new RegionError(
+  new OperatorError(
     'The file is not sorted by type and id. Sort it with: osmium sort FILE -o sorted.osm.pbf',
   );
 

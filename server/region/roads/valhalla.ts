@@ -3,15 +3,12 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Actor } from '@valhallajs/valhallajs';
-import { once } from '../once';
 import baseConfig from './valhalla-config.json';
 
 const PACKAGE = '@valhallajs/valhallajs';
 
 /** The engine is optional, and has no build for Windows or Intel Macs. */
-const loadEngine = once(() =>
-  import('@valhallajs/valhallajs').catch(() => undefined),
-);
+const loadEngine = () => import('@valhallajs/valhallajs');
 
 // Valhalla rejects a config that lacks a section, even one that we never use.
 const configFor = (graphFolder: string) => ({
@@ -19,7 +16,11 @@ const configFor = (graphFolder: string) => ({
   mjolnir: { ...baseConfig.mjolnir, tile_dir: graphFolder },
 });
 
-export const canRoute = async () => (await loadEngine()) !== undefined;
+export const canRoute = () =>
+  loadEngine().then(
+    () => true,
+    () => false,
+  );
 
 export async function buildRoadGraph(roadsFile: string, graphFolder: string) {
   const home = dirname(createRequire(import.meta.url).resolve(PACKAGE));
@@ -33,9 +34,7 @@ export async function buildRoadGraph(roadsFile: string, graphFolder: string) {
   await promisify(execFile)(builder, ['--inline-config', config, roadsFile]);
 }
 
-export async function openRoadGraph(
-  graphFolder: string,
-): Promise<Actor | undefined> {
+export async function openRoadGraph(graphFolder: string): Promise<Actor> {
   const engine = await loadEngine();
-  return engine && new engine.Actor(configFor(graphFolder));
+  return new engine.Actor(configFor(graphFolder));
 }
