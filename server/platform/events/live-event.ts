@@ -10,7 +10,28 @@ export type LiveEvent =
       saleIds: string[];
       opened: boolean;
     }
+  /** `socketId` is where it came from, which needs no telling. */
+  | {
+      type: 'message:new';
+      messageId: string;
+      userIds: string[];
+      socketId?: string;
+    }
+  | { type: 'thread:read'; threadId: string; userId: string; socketId: string }
+  | {
+      type: 'notification:new' | 'notification:updated';
+      idsByUser: Record<string, string>;
+    }
+  | { type: 'notifications:read'; userId: string }
+  /** Any process may carry on with it. */
+  | { type: 'broadcast:unfinished' }
+  | { type: 'block:changed'; userIds: string[] }
+  | { type: 'reports:changed' }
   /** Some of the user's sessions ended, or their role or status changed. */
   | { type: 'account:changed'; userId: string }
   /** Raised in a process that was cut off and may have missed events. */
   | { type: 'bus:resumed' };
+
+export type EventOf<Type extends LiveEvent['type']> = LiveEvent & {
+  type: Type;
+};

@@ -1,0 +1,77 @@
+import { toTimestamp } from '#domain/fields';
+import {
+  sharedAddressSchema,
+  type Message,
+  type SharedAddress,
+} from '#domain/message';
+import { memoize, pick } from 'es-toolkit';
+import type { Context } from '../../platform/context';
+import type { MessageRow } from '../../platform/tables/messaging';
+import { audienceOf, locationOf } from '../../policy/address';
+import type { Member } from '../../policy/viewer';
+import { visibleTo } from '../../policy/visibility';
+import { findSubjects, subjectOf } from './subjects.store';
+import { getOwnThread } from './threads.store';
+
+/** A card holds only a reference, so each reading asks the policy again. */
+async function findSharedAddress(
+  context: Context,
+  viewer: Member,
+  threadId: string,
+  saleId: string,
+): Promise<SharedAddress | undefined> {
+  const { db, clock } = context;
+  const thread = await getOwnThread(db, viewer.id, threadId);
+  const sale = await db('sales')
+    .where({ id: saleId, sellerId: thread.sellerId })
+    .where(visibleTo(viewer, 'sales'))
+    .first();
+  if (!sale) {
+    return undefined;
+  }
+
+  const subject = subjectOf(
+    thread,
+    await findSubjects(context, viewer, [thread]),
+  );
+  const isItemForSale = subject?.subjectType === 'item' && !subject.isSold;
+  const audience = await audienceOf(db, viewer, sale);
+  const location = locationOf(
+    sale,
+    audience === 'grantee' && isItemForSale ? 'collector' : audience,
+    clock.now(),
+  );
+  return sharedAddressSchema.safeParse(location).data;
+}
+
+/** Shows the messages of one thread, and looks each address up only once. */
+export function messagePresenter(
+  context: Context,
+  viewer: Member,
+  threadId: string,
+): (row: MessageRow) => Promise<Message> {
+  const addressOf = memoize((saleId: string) =>
+    findSharedAddress(context, viewer, threadId, saleId),
+  );
+
+  return async row => {
+    const envelope = {
+      ...pick(row, ['id', 'threadId', 'senderId', 'kind', 'masked']),
+      createdAt: toTimestamp(row.createdAt),
+    };
+    if (row.moderation) {
+      return { ...envelope, hidden: true, body: '' };
+    }
+    return {
+      ...envelope,
+      hidden: false,
+      body: row.body,
+      photoUrl: row.photoUrl ?? undefined,
+      saleId: row.saleId ?? undefined,
+      address: row.saleId ? await addressOf(row.saleId) : undefined,
+    };
+  };
+}
+
+export const toMessage = (context: Context, viewer: Member, row: MessageRow) =>
+  messagePresenter(context, viewer, row.threadId)(row);
