@@ -1,41 +1,45 @@
 import type { accountsApi } from '#domain/api/accounts';
-import { RADIUS_KM } from '#domain/limits';
-import { hash } from '@node-rs/argon2';
-import { randomUUID } from 'node:crypto';
-import { conflict, unauthenticated } from '../../platform/errors';
+import { spendQuota } from '../../platform/quota';
 import type { Routes } from '../route';
-import { startSession } from './sessions';
+import { deleteAccount } from './delete-account';
+import {
+  changePassword,
+  requestPasswordReset,
+  resetPassword,
+} from './password.service';
+import { changeProfile, getOwnRow } from './profile.service';
+import { endSession } from './sessions';
+import { register, signIn, signInWithGoogle } from './sign-in.service';
+import { REGISTRATIONS_BY_ADDRESS } from './throttles';
 import { toOwnUser } from './user.view';
 
 export const accountsRoutes: Routes<typeof accountsApi> = {
-  async register({ context, body: { email, password, displayName } }) {
-    const [user] = await context
-      .db('users')
-      .insert({
-        id: randomUUID(),
-        email,
-        displayName,
-        passwordHash: await hash(password),
-        radiusKm: RADIUS_KM.default,
-        createdAt: context.clock.now(),
-      })
-      .onConflict()
-      .ignore()
-      .returning('*');
-    if (!user) {
-      throw conflict('An account with this email already exists.');
-    }
-    return {
-      token: await startSession(context, user.id),
-      user: toOwnUser(user),
-    };
+  async register({ context, body, clientAddress }) {
+    await spendQuota(context, REGISTRATIONS_BY_ADDRESS, clientAddress);
+    return register(context, body);
   },
 
-  async getMe({ context, viewer }) {
-    const user = await context.db('users').where({ id: viewer.id }).first();
-    if (!user) {
-      throw unauthenticated();
-    }
-    return toOwnUser(user);
-  },
+  signIn: ({ context, body, clientAddress }) =>
+    signIn(context, body, clientAddress),
+
+  signInWithGoogle: ({ context, body }) =>
+    signInWithGoogle(context, body.idToken),
+
+  signOut: ({ context, viewer }) => endSession(context, viewer),
+
+  requestPasswordReset: ({ context, body, clientAddress }) =>
+    requestPasswordReset(context, body.email, clientAddress),
+
+  resetPassword: ({ context, body }) => resetPassword(context, body),
+
+  changePassword: ({ context, viewer, body, clientAddress }) =>
+    changePassword(context, viewer, body, clientAddress),
+
+  getMe: async ({ context, viewer }) =>
+    toOwnUser(await getOwnRow(context, viewer.id)),
+
+  changeMe: ({ context, viewer, body }) =>
+    changeProfile(context, viewer.id, body),
+
+  deleteMe: ({ context, viewer }) => deleteAccount(context, viewer.id),
 };

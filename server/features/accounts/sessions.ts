@@ -1,37 +1,74 @@
+import type { SignedIn } from '#domain/api/accounts';
 import { SESSION_LIFETIME_MS } from '#domain/limits';
-import { hash, randomBytes } from 'node:crypto';
-import type { Context } from '../../platform/context';
+import { DAY_MS } from '#domain/units';
+import { inTransaction, type Context } from '../../platform/context';
 import { hotQuery } from '../../platform/database/hot-query';
+import type { UserRow } from '../../platform/tables/accounts';
 import type { Member } from '../../policy/viewer';
+import { createToken, hashToken } from './tokens';
+import { toOwnUser } from './user.view';
 
-const TOKEN_BYTES = 32;
+/** Spares all but one request a day from writing. */
+const RENEW_AFTER_MS = DAY_MS;
 
-const hashToken = (token: string) => hash('sha256', token, 'base64url');
-
-const selectSessionUser = hotQuery<Omit<Member, 'kind'>>(
+const selectSession = hotQuery<Omit<Member, 'kind'> & { expiresAt: number }>(
   'sessionUser',
   (db, slot) =>
     db('sessions')
       .join('users', 'users.id', 'sessions.userId')
-      .select('users.id', 'role', 'status', 'marksRevision', 'tokenHash')
+      .select('users.id', 'role', 'status', 'marksRevision')
+      .select('tokenHash', 'expiresAt')
       .where('tokenHash', slot)
       .where('expiresAt', '>', slot),
 );
 
-export async function startSession({ db, clock }: Context, userId: string) {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+export async function startSession(
+  { db, clock }: Context,
+  user: UserRow,
+): Promise<SignedIn> {
+  const token = createToken();
   await db('sessions').insert({
     tokenHash: hashToken(token),
-    userId,
+    userId: user.id,
     expiresAt: clock.now() + SESSION_LIFETIME_MS,
   });
-  return token;
+  return { token, user: toOwnUser(user) };
 }
 
+/** Using a session renews it. */
 export async function findMember(
   { db, clock }: Context,
   token: string,
 ): Promise<Member | null> {
-  const [user] = await selectSessionUser(db, hashToken(token), clock.now());
-  return user ? { kind: 'member', ...user } : null;
+  const [session] = await selectSession(db, hashToken(token), clock.now());
+  if (!session) {
+    return null;
+  }
+  const { expiresAt, ...user } = session;
+  const renewedUntil = clock.now() + SESSION_LIFETIME_MS;
+  if (renewedUntil - expiresAt >= RENEW_AFTER_MS) {
+    await db('sessions')
+      .where({ tokenHash: user.tokenHash })
+      .update({ expiresAt: renewedUntil });
+  }
+  return { kind: 'member', ...user };
+}
+
+export function endSession(context: Context, { id, tokenHash }: Member) {
+  return inTransaction(context, async ({ db, bus }) => {
+    await db('sessions').where({ tokenHash }).delete();
+    await bus.publish(db, { type: 'account:changed', userId: id });
+  });
+}
+
+export async function endSessionsOf(
+  { db, bus }: Context,
+  userId: string,
+  sparedTokenHash = '',
+) {
+  await db('sessions')
+    .where({ userId })
+    .whereNot({ tokenHash: sparedTokenHash })
+    .delete();
+  await bus.publish(db, { type: 'account:changed', userId });
 }

@@ -1,5 +1,6 @@
 import { toTimestamp } from '#domain/fields';
 import type { PublicUser, User } from '#domain/user';
+import { pick } from 'es-toolkit';
 import type { UserRow } from '../../platform/tables/accounts';
 
 export function toPublicUser(
@@ -10,15 +11,20 @@ export function toPublicUser(
 }
 
 export function toOwnUser(user: UserRow): User {
-  const { email, homeLat, homeLng, radiusKm, pushEnabled, role, status } = user;
   return {
     ...toPublicUser(user),
-    email,
-    homeLat,
-    homeLng,
-    radiusKm,
-    pushEnabled,
-    role,
-    status,
+    ...pick(user, [
+      'email',
+      'homeLat',
+      'homeLng',
+      'radiusKm',
+      'pushEnabled',
+      'notifyNewPosts',
+      'notifyMessages',
+      'notifySaleChanges',
+      'role',
+      'status',
+    ]),
+    hasPassword: user.passwordHash !== null,
   };
 }

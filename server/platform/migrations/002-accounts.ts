@@ -6,12 +6,16 @@ export async function createAccountTables(db: Knex) {
     table.uuid('id').primary();
     table.text('email').notNullable().unique();
     table.text('passwordHash');
+    table.text('googleSubject').unique();
     table.text('displayName').notNullable();
     table.text('avatarUrl');
     table.double('homeLat');
     table.double('homeLng');
     table.double('radiusKm').notNullable();
     table.boolean('pushEnabled').notNullable().defaultTo(true);
+    table.boolean('notifyNewPosts').notNullable().defaultTo(true);
+    table.boolean('notifyMessages').notNullable().defaultTo(true);
+    table.boolean('notifySaleChanges').notNullable().defaultTo(true);
     table.text('role').notNullable().defaultTo('user');
     table.text('status').notNullable().defaultTo('active');
     table.text('moderation');
@@ -23,5 +27,11 @@ export async function createAccountTables(db: Knex) {
     table.text('tokenHash').primary();
     belongsTo(table, 'userId', 'users').index();
     instant(table, 'expiresAt').notNullable().index();
+  });
+
+  await db.schema.createTable('passwordResets', table => {
+    belongsTo(table, 'userId', 'users').primary();
+    table.text('tokenHash').notNullable().unique();
+    instant(table, 'expiresAt').notNullable();
   });
 }
