@@ -1,2 +1,7 @@
-// Hermes has this, though React Native's types leave it out.
+// Hermes has these, though React Native's types leave them out.
 declare function atob(base64: string): string;
+declare var performance: Performance;
+
+interface Performance {
+  now(): number;
+}
