@@ -1,0 +1,108 @@
+import { contract } from '#domain/api/contract';
+import { MAX_BODY_BYTES } from '#domain/limits';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { apiClient } from '../testing/client';
+import { HOME } from '../testing/sales';
+import { startTestServer } from '../testing/server';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function errorOf(path, options) {
+  const response = await fetch(server.url + path, options);
+  return { status: response.status, ...(await response.json()).error };
+}
+
+test('OpenAPI describes every call of the contract', async () => {
+  const { paths } = JSON.parse(await server.guest.call('getOpenApi'));
+  const operations = Object.values(paths).flatMap(Object.values);
+
+  expect(operations.map(call => call.operationId).sort()).toEqual(
+    Object.keys(contract).sort(),
+  );
+  expect(paths['/sales'].get.parameters).toContainEqual(
+    expect.objectContaining({
+      name: 'lat',
+      required: true,
+      schema: expect.objectContaining({ type: 'number' }),
+    }),
+  );
+});
+
+test.each([
+  ['broken JSON', '{"email":', 400],
+  ['a list', '[]', 400],
+  ['deep nesting', '['.repeat(50_000) + ']'.repeat(50_000), 400],
+  [
+    'too many bytes',
+    JSON.stringify({ email: 'a'.repeat(MAX_BODY_BYTES) }),
+    413,
+  ],
+])('a body of %s is refused', async (_, body, status) => {
+  expect(
+    await errorOf('/auth/register', { method: 'POST', body }),
+  ).toMatchObject({ status });
+});
+
+test.each([
+  ['lat', { lat: '' }],
+  ['radius', { radius: 51 }],
+  ['limit', { limit: 101 }],
+  ['cursor', { cursor: 'forged' }],
+  ['category.1', { category: 'tools,boats' }],
+])('a bad %s is named', async (field, query) => {
+  const { fields } = await server.guest.refusal('listSales', {
+    query: { ...HOME, ...query },
+  });
+  expect(Object.keys(fields)).toEqual([field]);
+});
+
+test('unknown and malformed paths get the usual error', async () => {
+  expect(await errorOf('/nothing')).toMatchObject({
+    status: 404,
+    code: 'not_found',
+  });
+  expect(await errorOf('/sales/%E0%A4')).toMatchObject({
+    status: 400,
+    code: 'invalid',
+  });
+});
+
+test('a dead token is refused even where guests are welcome', async () => {
+  const refusal = await apiClient(server.url, 'revoked').refusal('listSales', {
+    query: HOME,
+  });
+  expect(refusal.status).toBe(401);
+});
+
+test('a browser gets the app, allowed to reach no other host', async () => {
+  const response = await fetch(`${server.url}/saved`, {
+    headers: { accept: 'text/html' },
+  });
+
+  expect(await response.text()).toContain('id="root"');
+  expect(response.headers.get('content-security-policy')).toContain(
+    "default-src 'self';",
+  );
+  expect(response.headers.get('content-security-policy')).not.toContain('http');
+});
+
+test('a flood is refused, whatever address it claims to come from', async () => {
+  const strict = await startTestServer({
+    env: { RATE_LIMIT_FACTOR: '0.0002' },
+  });
+  onTestFinished(strict.stop);
+  const responses = [];
+  for (const last of [1, 2, 3, 4]) {
+    const headers = { 'x-forwarded-for': `192.0.2.${last}` };
+    responses.push(await strict.guest.request('checkHealth', { headers }));
+  }
+
+  expect(responses.map(response => response.status)).toEqual([
+    204, 204, 204, 429,
+  ]);
+  expect(Number(responses[3].headers.get('retry-after'))).toBeGreaterThan(0);
+});
