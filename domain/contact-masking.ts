@@ -1,3 +1,29 @@
+import { findEmails } from './contact-masking/emails';
+import { fold, type Stretch } from './contact-masking/fold';
+import { findPhones } from './contact-masking/phones';
+
+/** Shorter than any contact, so that masked text still fits its field. */
+export const CONTACT_MASK = '•••••';
+
+function maskFound(text: string, find: (folded: string) => Stretch[]): string {
+  const { folded, offsets } = fold(text);
+  let result = '';
+  let position = 0;
+  for (const { start, end } of find(folded)) {
+    if (start >= position) {
+      result += text.slice(offsets[position], offsets[start]) + CONTACT_MASK;
+    }
+    position = Math.max(position, end);
+  }
+  return position === 0 ? text : result + text.slice(offsets[position]);
+}
+
+/** Hides phone numbers and emails. Masking the result again changes nothing. */
 export function maskContacts(text: string): { text: string; masked: boolean } {
-  return { text, masked: false };
+  const result = maskFound(maskFound(text, findEmails), findPhones);
+  if (result === text) {
+    return { text, masked: false };
+  }
+  // A mask may have covered the words that excused a number beside it.
+  return { text: maskContacts(result).text, masked: true };
 }
