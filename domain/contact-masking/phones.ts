@@ -62,7 +62,7 @@ function hasPhoneShape(groups: DigitGroup[], written: string): boolean {
   if (/^(?:00|011)[1-9]\d{7,}$|^0[1-9]\d{8,10}$/.test(digits)) {
     return isDisguised || !/^1-|-1-1/.test(shape);
   }
-  if (/^(?:1-)?3-3-4$/.test(shape)) {
+  if (shape === '3-3-4') {
     return true;
   }
   return (
