@@ -1,14 +1,16 @@
 import * as z from 'zod';
 import { PHOTOS } from './limits';
 
+export const photoSizeSchema = z.enum(['thumb', 'card', 'full']);
+
+export type PhotoSize = z.infer<typeof photoSizeSchema>;
+
 /** The long edge of each stored size, in pixels. */
-export const PHOTO_SIZES = {
+export const PHOTO_SIZES: Record<PhotoSize, number> = {
   thumb: 360,
   card: 720,
   full: PHOTOS.longEdgePx,
-} as const;
-
-export type PhotoSize = keyof typeof PHOTO_SIZES;
+};
 
 const FULL_SIZE_URL = /^\/media\/([0-9a-f]{32})\/full\.jpg$/;
 

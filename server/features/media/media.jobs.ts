@@ -1,3 +1,7 @@
+import { HOUR_MS } from '#domain/units';
 import type { Job } from '../job';
+import { sweepPhotos } from './media.service';
 
-export const mediaJobs: Job[] = [];
+export const mediaJobs: Job[] = [
+  { name: 'sweep-photos', periodMs: HOUR_MS, run: sweepPhotos },
+];

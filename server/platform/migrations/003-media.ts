@@ -9,6 +9,8 @@ export async function createMediaTables(db: Knex) {
     table.integer('width').notNullable();
     table.integer('height').notNullable();
     table.text('placeholder').notNullable();
+    table.boolean('wasUsed').notNullable().defaultTo(false);
+    instant(table, 'sweepAt').index();
     instant(table, 'createdAt').notNullable();
   });
 

@@ -4,6 +4,10 @@ export interface PhotoRow {
   width: number;
   height: number;
   placeholder: string;
+  /** Until then it is served, so that its owner can see it in a form. */
+  wasUsed: boolean;
+  /** When it goes, unless something uses it then. */
+  sweepAt: number | null;
   createdAt: number;
 }
 
