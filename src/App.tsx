@@ -3,6 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from './components/ConfirmHost';
 import { CrashNotice } from './components/CrashNotice';
+import { DataProvider } from './components/DataProvider';
+import { NearbyWatcher } from './components/search/NearbyWatcher';
 import { ToastHost } from './components/ToastHost';
 import { i18n } from './libs/i18n/i18n';
 import { Navigation } from './navigation/Navigation';
@@ -19,7 +21,10 @@ export function App() {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <CrashBoundary fallback={renderCrash} onError={hideSplash}>
-            <Navigation />
+            <DataProvider>
+              <NearbyWatcher />
+              <Navigation />
+            </DataProvider>
           </CrashBoundary>
           <ToastHost />
           <ConfirmHost />

@@ -16,6 +16,8 @@ interface Props {
   /** A ThumbHash, shown until the photo arrives. */
   placeholder?: string;
   size: PhotoSize;
+  /** `contain` shows the whole photo instead of cropping it. */
+  fit?: 'cover' | 'contain';
   /** Without it the photo is decoration to a screen reader. */
   label?: string;
   style?: StyleProp<ViewStyle>;
@@ -27,8 +29,15 @@ function likenessOf(placeholder: string): string {
   );
 }
 
-/** Fills the frame that `style` gives it, cropping what does not fit. */
-export function Photo({ url, placeholder, size, label, style }: Props) {
+/** Fills the frame that `style` gives it. */
+export function Photo({
+  url,
+  placeholder,
+  size,
+  fit = 'cover',
+  label,
+  style,
+}: Props) {
   const styles = useStyles();
   const likeness = useMemo(
     () => placeholder && likenessOf(placeholder),
@@ -43,10 +52,15 @@ export function Photo({ url, placeholder, size, label, style }: Props) {
       style={[styles.frame, style]}
     >
       {likeness ? (
-        <Image source={{ uri: likeness }} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: likeness }}
+          resizeMode={fit}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
       <Image
         source={{ uri: photoUri(url, size) }}
+        resizeMode={fit}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -1,5 +1,6 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { ApiError } from '../services/api-error';
 import { ErrorState } from './ErrorState';
 import { GoneState } from './GoneState';
 import { LoadingState } from './LoadingState';
@@ -19,7 +20,7 @@ interface Props<Data> {
 /** Shows a query's data, however stale, or else why there is none. */
 export function QueryView<Data>({ query, empty, children }: Props<Data>) {
   const { data, error, fetchStatus, refetch } = query;
-  if (error && 'status' in error && error.status === 404) {
+  if (error instanceof ApiError && error.status === 404) {
     return <GoneState />;
   }
   if (data !== undefined) {
@@ -30,7 +31,10 @@ export function QueryView<Data>({ query, empty, children }: Props<Data>) {
     return <ErrorState cause="offline" onRetry={refetch} />;
   }
   if (error && fetchStatus === 'idle') {
-    return <ErrorState cause="failed" onRetry={refetch} />;
+    const isOffline = error instanceof ApiError && error.isOffline;
+    return (
+      <ErrorState cause={isOffline ? 'offline' : 'failed'} onRetry={refetch} />
+    );
   }
   return <LoadingState />;
 }

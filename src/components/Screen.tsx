@@ -1,9 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useMemo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useOnline } from '../libs/hooks/useOnline';
+import { useUser } from '../libs/session/session';
 import { COLUMN_WIDTH } from '../libs/theme/measures';
 import { themedStyles } from '../libs/theme/theme';
+import { SuspendedNotice } from './account/SuspendedNotice';
+import { OfflineBanner } from './OfflineBanner';
 
 interface Props {
   header?: ReactNode;
@@ -19,18 +26,32 @@ export function Screen({ header, wide, underStatusBar, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isOffline = !useOnline();
+  const isSuspended = useUser()?.status === 'suspended';
+  const runsUnder = underStatusBar && !isOffline && !isSuspended;
   const clearance = {
-    paddingTop: underStatusBar ? 0 : insets.top,
+    paddingTop: runsUnder ? 0 : insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  // A notice takes the status bar's place, so the content need not avoid it.
+  const insetsLeft = useMemo(
+    () => (underStatusBar && !runsUnder ? { ...insets, top: 0 } : insets),
+    [insets, underStatusBar, runsUnder],
+  );
 
   return (
     <View style={[styles.page, clearance]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
-        <View style={[styles.fill, !wide && styles.column]}>{children}</View>
+        {isOffline && <OfflineBanner />}
+        <SuspendedNotice />
+        <View style={[styles.fill, !wide && styles.column]}>
+          <SafeAreaInsetsContext value={insetsLeft}>
+            {children}
+          </SafeAreaInsetsContext>
+        </View>
       </KeyboardAvoidingView>
     </View>
   );

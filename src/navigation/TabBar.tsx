@@ -9,13 +9,13 @@ import ListingsIdle from '@material-design-icons/svg/outlined/grid_view.svg';
 import MapIdle from '@material-design-icons/svg/outlined/map.svg';
 import ListingsChosen from '@material-design-icons/svg/sharp/grid_view.svg';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
+import type { SaleSearch } from '#domain/api/sales';
+import { useNewCount } from '../libs/new-sales/useNewCount';
+import { useSalePins, useSaleSearch } from '../libs/search/useNearbySales';
 import { COLUMN_WIDTH } from '../libs/theme/measures';
 import { themedStyles } from '../libs/theme/theme';
+import { TabButton, type TabButtonProps } from './TabButton';
 
 const TABS = [
   { name: 'Map', idle: MapIdle, chosen: MapChosen },
@@ -26,47 +26,35 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
+  const search = useSaleSearch();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, idle, chosen }) => {
           const isChosen = state.routeNames[state.index] === name;
-          const tone = isChosen ? 'action' : 'muted';
-          const label = t(`common.tabs.${name}`);
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={isChosen}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <Icon source={isChosen ? chosen : idle} size={26} tone={tone} />
-              <AppText
-                variant="badge"
-                tone={tone}
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-            </Tappable>
-          );
+          const tab = {
+            name,
+            isChosen,
+            icon: isChosen ? chosen : idle,
+            onPress: () => navigation.navigate(name),
+          };
+          if (name === 'Map' && search) {
+            return <MapTab key={name} {...tab} search={search} />;
+          }
+          return <TabButton key={name} {...tab} />;
         })}
       </View>
     </View>
   );
 }
 
+function MapTab({ search, ...tab }: TabButtonProps & { search: SaleSearch }) {
+  return <TabButton {...tab} count={useNewCount(useSalePins(search).pins)} />;
+}
+
 const useStyles = themedStyles(palette => ({
   bar: { alignItems: 'center', backgroundColor: palette.page },
   tabs: { width: '100%', maxWidth: COLUMN_WIDTH, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 8 },
-  label: { fontSize: 12, lineHeight: 15, textTransform: 'uppercase' },
 }));

@@ -6,8 +6,11 @@ import {
 } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Bounds } from '#domain/bounds';
+import { geoApi } from '#domain/api/geo';
+import { contains, type Bounds } from '#domain/bounds';
 import type { Point } from '#domain/geo';
+import { HOUR_MS } from '#domain/units';
+import { useApiQuery } from '../../libs/queries/api-queries';
 import type { MapCanvasProps, Viewport } from '../../types/map.types';
 import './browser-map.css';
 import { AddMarkerContext } from './MapMarker.web';
@@ -46,6 +49,13 @@ export function BrowserMap({
   const { t } = useTranslation();
   const { container, map, isUnsupported } = useMapLibre(!still);
   const [centre, setCentre] = useState<Point>();
+  const coverage = useApiQuery(
+    geoApi.getMapCoverage,
+    {},
+    { staleTime: HOUR_MS },
+  ).data;
+  const lacksStreets =
+    centre && coverage?.areas.every(area => !contains(area, centre));
   useBlurAreas(map, blurAreas);
 
   const reportViewport = useEffectEvent(() => {
@@ -105,6 +115,9 @@ export function BrowserMap({
       <div ref={container} />
       {isUnsupported && (
         <MapNote text={t('map.notes.unsupported')} bottom={covered.bottom} />
+      )}
+      {lacksStreets && (
+        <MapNote text={t('map.notes.noStreets')} bottom={covered.bottom} />
       )}
       {children}
     </AddMarkerContext>

@@ -9,6 +9,8 @@ export const common = {
   profile: 'Profile',
   new: 'New',
   withCount: '{{label}}, {{count}}',
+  withNew: '{{label}}, {{count}} new',
+  openReports: 'Open reports',
   lengthOfMax: '{{length}} / {{max}}',
   offline: {
     banner: 'Offline',

@@ -1,0 +1,65 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { salesApi, type SaleSearch } from '#domain/api/sales';
+import type { SalePin } from '#domain/sale';
+import { useLastPassed } from '../clock/useLastPassed';
+import { useOnline } from '../hooks/useOnline';
+import { useApiQuery, usePagedQuery } from '../queries/api-queries';
+import { useFilters } from './filters';
+import { useSearchCentre } from './useSearchCentre';
+
+const NO_PINS: SalePin[] = [];
+
+/** The search behind the Map, or null until there is a place to search. */
+export function useSaleSearch(): SaleSearch | null {
+  const centre = useSearchCentre();
+  const { radiusKm, categories, date } = useFilters();
+  return useMemo(
+    () =>
+      centre && {
+        ...centre,
+        radius: radiusKm,
+        category: categories.length > 0 ? categories : undefined,
+        date,
+        onlyNew: false,
+      },
+    [centre, radiusKm, categories, date],
+  );
+}
+
+/** The last search's results stand in only while the next one's can come. */
+function usePlaceholder() {
+  return useOnline() ? keepPreviousData : undefined;
+}
+
+export function useSaleCards(search: SaleSearch) {
+  return usePagedQuery(
+    salesApi.listSales,
+    { query: search },
+    { placeholderData: usePlaceholder() },
+  );
+}
+
+/** Every unfinished sale that the search finds. */
+export function useSalePins(search: SaleSearch) {
+  // The first cards never wait behind thousands of pins.
+  const { isSuccess, isPlaceholderData, isRefetchError } = useSaleCards(search);
+  const { data } = useApiQuery(
+    salesApi.listSalePins,
+    { query: search },
+    {
+      enabled: (isSuccess && !isPlaceholderData) || isRefetchError,
+      placeholderData: usePlaceholder(),
+    },
+  );
+
+  const all = data?.results ?? NO_PINS;
+  const now = useLastPassed(
+    useMemo(() => all.map(pin => Date.parse(pin.endsAt)), [all]),
+  );
+  const pins = useMemo(
+    () => all.filter(pin => Date.parse(pin.endsAt) > now),
+    [all, now],
+  );
+  return { pins, isLoaded: data !== undefined };
+}
