@@ -19,9 +19,9 @@ export type StackRoutes = {
   SignIn: undefined;
   ResetPassword: { token?: string } | undefined;
   SaleDetail: { saleId: string; justPublished?: boolean };
-  SaleForm: { saleId?: string; copyOf?: string } | undefined;
+  SaleForm: { saleId?: string; copyOf?: string; draftId?: string } | undefined;
   ItemDetail: { itemId: string };
-  ItemForm: { itemId?: string; saleId?: string } | undefined;
+  ItemForm: { itemId?: string; saleId?: string; draftId?: string } | undefined;
   PlanRoute: undefined;
   Thread: { threadId: string; prefill?: string };
   Notifications: undefined;

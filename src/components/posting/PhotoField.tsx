@@ -1,0 +1,101 @@
+import Library from '@material-design-icons/svg/filled/add_photo_alternate.svg';
+import Camera from '@material-design-icons/svg/filled/photo_camera.svg';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { pickOrExplain } from '../../libs/posting/choose-photos';
+import type { DraftPhotos } from '../../libs/posting/useDraftPhotos';
+import { RADIUS } from '../../libs/theme/measures';
+import { themedStyles } from '../../libs/theme/theme';
+import { describeError } from '../../libs/utils/error.utils';
+import { watchDroppedPhotos } from '../../services/photo-drop.service';
+import { AppText } from '../AppText';
+import { FieldNote } from '../FieldNote';
+import { Icon } from '../Icon';
+import { IconDisc } from '../IconDisc';
+import { Tappable } from '../Tappable';
+import { PhotoGrid } from './PhotoGrid';
+
+const SOURCES = [
+  { source: 'camera', icon: Camera },
+  { source: 'library', icon: Library },
+] as const;
+
+interface Props {
+  list: DraftPhotos;
+  error?: string;
+}
+
+export function PhotoField({ list, error }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { photos, max, refusals, isAdding, add } = list;
+  const room = max - photos.length;
+  const isEmpty = photos.length === 0 && !isAdding;
+
+  const isFocused = useIsFocused();
+  const addDropped = useEffectEvent(add);
+  useEffect(
+    () =>
+      isFocused
+        ? watchDroppedPhotos(dropped => addDropped(dropped))
+        : undefined,
+    [isFocused],
+  );
+
+  const refusedUploads = photos.flatMap(({ upload }, index) =>
+    upload.status === 'refused'
+      ? t('posting.photos.refused', {
+          number: index + 1,
+          why: describeError(upload.error),
+        })
+      : [],
+  );
+
+  return (
+    <View style={styles.field}>
+      {!isEmpty && <PhotoGrid {...list} />}
+      {room > 0 && (
+        <View style={styles.sources}>
+          {SOURCES.map(({ source, icon }) => (
+            <Tappable
+              key={source}
+              onPress={() => pickOrExplain(source, room).then(add)}
+              style={[styles.source, isEmpty && styles.tall]}
+            >
+              {isEmpty ? (
+                <IconDisc icon={icon} size={56} />
+              ) : (
+                <Icon source={icon} tone="brandIcon" />
+              )}
+              <AppText variant="callout">
+                {t(`posting.photos.${source}`)}
+              </AppText>
+            </Tappable>
+          ))}
+        </View>
+      )}
+      <FieldNote error={[...refusals, ...refusedUploads].join('\n') || error} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  field: { gap: 10 },
+  sources: { flexDirection: 'row', gap: 10 },
+  source: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.card,
+    borderColor: palette.uploadEdge,
+    backgroundColor: palette.uploadFill,
+  },
+  tall: { minHeight: 140, flexDirection: 'column' },
+}));

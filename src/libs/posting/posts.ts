@@ -1,0 +1,80 @@
+import type { Failure } from '../../services/api-error';
+import { showToast } from '../feedback/toast';
+import { t } from '../i18n/i18n';
+import { defineWrite } from '../outbox/outbox';
+import { defineStored } from '../storage/stored-value';
+import type { PostValues } from './draft';
+import { defineDrafts } from './draft-store';
+import { sendDraft, type Publisher } from './send-draft';
+
+interface Definition<Values, Body> extends Publisher<Values, Body> {
+  kind: 'sale' | 'item';
+  maxPhotos: number;
+}
+
+/**
+ * One kind of post on its way from a draft to the server. The outbox holds only
+ * the draft's id: the draft stays until the server has confirmed the post, so no
+ * failure can lose it. Define it at module level, and import it at start-up.
+ */
+export function definePosts<Values extends PostValues, Body extends object>(
+  definition: Definition<Values, Body>,
+) {
+  const { kind, maxPhotos } = definition;
+  const drafts = defineDrafts<Values>(kind);
+
+  /** Tells a form that its draft went out, even after a restart in mid-send. */
+  const lastSent = defineStored<{ id: string; postId: string } | null>({
+    name: `${kind}-last-sent`,
+    version: 1,
+    scope: 'account',
+    initial: null,
+  });
+
+  const queue = defineWrite<string>({
+    kind,
+    onFailed: returnAsDraft,
+    async send(id, { saveProgress }) {
+      const draft = drafts.find(id);
+      if (!draft) {
+        return;
+      }
+      await sendDraft(draft, drafts, definition, () => saveProgress(id));
+      await lastSent.set({ id, postId: draft.postId });
+      await drafts.remove(id);
+      showToast(
+        t(
+          draft.original ? 'posting.changesSaved' : `posting.${kind}.published`,
+        ),
+      );
+    },
+  });
+
+  function returnAsDraft(id: string, { code, message, fields = {} }: Failure) {
+    const hasExpired = code === 'expired';
+    showToast(t(`posting.${kind}.returned`));
+    return drafts.revise(id, draft => ({
+      mayExist: draft.mayExist || hasExpired,
+      setback: hasExpired
+        ? t('posting.expired')
+        : (Object.values(fields)[0] ?? message),
+    }));
+  }
+
+  /** Takes a waiting post out of the outbox, to be edited. */
+  async function takeBack(id: string) {
+    await drafts.revise(id, () => ({ mayExist: true }));
+    await queue.discard(id);
+  }
+
+  async function discard(id: string) {
+    await queue.discard(id);
+    await drafts.remove(id);
+  }
+
+  return { kind, maxPhotos, drafts, queue, lastSent, takeBack, discard };
+}
+
+export type Posts<Values extends PostValues> = ReturnType<
+  typeof definePosts<Values, object>
+>;
