@@ -16,11 +16,7 @@ export function createApp(context: Context): Express {
   app.disable('x-powered-by');
   app.disable('etag');
   trustProxy(app, context);
-  app.use(
-    securityHeaders(context.settings),
-    limitRequests(context.settings),
-    compression(),
-  );
+  app.use(securityHeaders(context.settings), limitRequests(context.settings));
 
   for (const name of Object.keys(contract) as (keyof typeof contract)[]) {
     const endpoint: Endpoint = contract[name];
@@ -28,11 +24,12 @@ export function createApp(context: Context): Express {
     const handler = routes[name] as Handler;
     app[endpoint.method](
       endpoint.path,
+      endpoint.produces ? [compression()] : [],
       serveCall(context, name, endpoint, handler),
     );
   }
 
-  app.use(serveWebApp());
+  app.use(compression(), serveWebApp());
   app.use(() => {
     throw notFound('There is no such call.');
   });

@@ -6,6 +6,7 @@ import type { Context } from '../platform/context';
 import { parseOrRefuse, unauthenticated } from '../platform/errors';
 import { GUEST, requireAccess, type Viewer } from '../policy/viewer';
 import { readJson, readUpload } from './request-body';
+import { sendJson } from './send-json';
 
 export type Handler = (call: object) => unknown;
 
@@ -64,9 +65,7 @@ function send(response: Response, endpoint: Endpoint, reply: unknown) {
     const json = Buffer.isBuffer(reply)
       ? reply
       : Buffer.from(JSON.stringify(reply));
-    response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.setHeader('Content-Length', json.length);
-    response.end(json);
+    sendJson(response.req, response, json);
   } else {
     response.status(204).end();
   }

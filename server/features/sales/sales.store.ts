@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '#domain/api/parameters';
 import type { Knex } from 'knex';
 import { notFound } from '../../platform/errors';
 import { newestFirst } from '../../platform/paging';
-import type { SaleRow } from '../../platform/tables/sales';
+import type { EncodedSaleRow, SaleRow } from '../../platform/tables/sales';
 import type { Viewer } from '../../policy/viewer';
 import { visibleTo } from '../../policy/visibility';
 
@@ -37,17 +37,18 @@ export function newestSalesFirst(
   });
 }
 
+export function encodeSale(sale: SaleRow): EncodedSaleRow {
+  return {
+    ...sale,
+    photos: JSON.stringify(sale.photos),
+    categories: JSON.stringify(sale.categories),
+    dates: JSON.stringify(sale.dates),
+    dateChange: sale.dateChange && JSON.stringify(sale.dateChange),
+  };
+}
+
 export async function storeSale(db: Knex, sale: SaleRow) {
-  await db('sales')
-    .insert({
-      ...sale,
-      photos: JSON.stringify(sale.photos),
-      categories: JSON.stringify(sale.categories),
-      dates: JSON.stringify(sale.dates),
-      dateChange: sale.dateChange && JSON.stringify(sale.dateChange),
-    })
-    .onConflict('id')
-    .merge();
+  await db('sales').insert(encodeSale(sale)).onConflict('id').merge();
 }
 
 export async function removeSale(db: Knex, id: string) {
