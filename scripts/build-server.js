@@ -1,7 +1,10 @@
 import { build } from 'esbuild';
 
 await build({
-  entryPoints: { cli: 'server/cli/main.ts' },
+  entryPoints: {
+    cli: 'server/cli/main.ts',
+    'heic-worker': 'server/features/media/heic-worker.js',
+  },
   outdir: 'dist',
   bundle: true,
   packages: 'external',
