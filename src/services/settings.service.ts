@@ -2,11 +2,9 @@ import Config from 'react-native-config';
 import { version } from '../../package.json';
 import type { Settings } from '../types/settings.types';
 
-/** Only a debug build gets this far without an address. */
-const DEVELOPMENT_SERVER = 'http://localhost:3000';
-
+/** The native build has checked these: see scripts/phone/settings.js. */
 export const settings: Settings = {
-  serverUrl: (Config.SERVER_URL || DEVELOPMENT_SERVER).replace(/\/+$/, ''),
+  serverUrl: Config.SERVER_URL ?? '',
   stage: Config.STAGE === 'production' ? 'production' : 'staging',
   version,
   googleMapsKey: Config.GOOGLE_MAPS_ANDROID_KEY || undefined,
