@@ -61,7 +61,7 @@ export function hoursAt({ status, dates }: Schedule, now: number): Hours {
   return { phase: block === blocks[0] ? 'upcoming' : 'paused', block };
 }
 
-function sellingDaysOf({ start, end }: DateBlock): string[] {
+export function sellingDaysOf({ start, end }: DateBlock): string[] {
   const lastEvening = saleClockAt(Date.parse(end) - SMALL_HOURS_MS - 1, end);
   const length = Math.max(0, daysBetween(start, lastEvening)) + 1;
   return Array.from({ length }, (_, later) => addDays(dayOf(start), later));

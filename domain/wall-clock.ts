@@ -21,6 +21,12 @@ const utcText = (time: number, length: number) =>
 
 export const dayOf = (wallClock: string) => wallClock.slice(0, DAY_LENGTH);
 
+/** `08:00` */
+export const timeOf = (wallClock: string) =>
+  wallClock.slice(DAY_LENGTH + 1, WALL_CLOCK_LENGTH);
+
+export const atTime = (day: string, time: string) => `${dayOf(day)}T${time}`;
+
 /** Sunday is 0. */
 export const weekdayOf = (wallClock: string) =>
   new Date(dayOf(wallClock)).getUTCDay();
@@ -66,6 +72,9 @@ export function instantOf(saleTime: string, timeZone: string): number {
     time + offsetMsAt(time, timeZone) === reading;
   return [byEarlierOffset, byLaterOffset].find(showsReading) ?? byEarlierOffset;
 }
+
+export const withOffset = (saleTime: string, timeZone: string) =>
+  formatWithOffset(instantOf(saleTime, timeZone), timeZone);
 
 /** The same time of day, `days` later, whatever the clocks do in between. */
 export function sameTimeLater(time: number, days: number, timeZone: string) {

@@ -18,6 +18,8 @@ import { loadStorage } from '../services/storage.service';
 import { correctClock, restoreClock, saveClock } from './clock/server-clock';
 import { isOnline } from './hooks/useOnline';
 import { flushOutbox } from './outbox/outbox';
+import { syncReminders } from './posting/reminders';
+import './posting/sale-posts';
 import { forgetWithdrawnRecords } from './queries/cached-records';
 import {
   restoreCache,
@@ -56,6 +58,7 @@ export function keepInStep(): () => void {
     saveCacheAsItChanges(),
     onClockReading(correctClock),
     onSocketReady(catchUp),
+    onSocketReady(syncReminders),
     onFrame('resync', () => queryClient.invalidateQueries({ queryKey: READS })),
     onFrame('account:changed', refreshUser),
     onTokenRejected(endSession),

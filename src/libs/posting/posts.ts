@@ -1,16 +1,32 @@
 import type { Failure } from '../../services/api-error';
 import { showToast } from '../feedback/toast';
 import { t } from '../i18n/i18n';
-import { defineWrite } from '../outbox/outbox';
-import { defineStored } from '../storage/stored-value';
+import { defineWrite, type Writes } from '../outbox/outbox';
+import { defineStored, type StoredValue } from '../storage/stored-value';
 import type { PostValues } from './draft';
-import { defineDrafts } from './draft-store';
+import { defineDrafts, type Drafts } from './draft-store';
 import { sendDraft, type Publisher } from './send-draft';
 
-interface Definition<Values, Body> extends Publisher<Values, Body> {
+interface Sent {
+  id: string;
+  postId: string;
+}
+
+export interface Posts<Values> {
   kind: 'sale' | 'item';
   maxPhotos: number;
+  drafts: Drafts<Values>;
+  /** The ids of the drafts that are waiting to be sent. */
+  queue: Writes<string>;
+  /** Tells a form that its draft went out, even after a restart in mid-send. */
+  lastSent: StoredValue<Sent | null>;
+  /** Takes a waiting post out of the outbox, to be edited. */
+  takeBack: (id: string) => Promise<void>;
+  discard: (id: string) => Promise<void>;
 }
+
+type Definition<Values, Body> = Publisher<Values, Body> &
+  Pick<Posts<Values>, 'kind' | 'maxPhotos'>;
 
 /**
  * One kind of post on its way from a draft to the server. The outbox holds only
@@ -19,12 +35,11 @@ interface Definition<Values, Body> extends Publisher<Values, Body> {
  */
 export function definePosts<Values extends PostValues, Body extends object>(
   definition: Definition<Values, Body>,
-) {
+): Posts<Values> {
   const { kind, maxPhotos } = definition;
   const drafts = defineDrafts<Values>(kind);
 
-  /** Tells a form that its draft went out, even after a restart in mid-send. */
-  const lastSent = defineStored<{ id: string; postId: string } | null>({
+  const lastSent = defineStored<Sent | null>({
     name: `${kind}-last-sent`,
     version: 1,
     scope: 'account',
@@ -61,7 +76,6 @@ export function definePosts<Values extends PostValues, Body extends object>(
     }));
   }
 
-  /** Takes a waiting post out of the outbox, to be edited. */
   async function takeBack(id: string) {
     await drafts.revise(id, () => ({ mayExist: true }));
     await queue.discard(id);
@@ -74,7 +88,3 @@ export function definePosts<Values extends PostValues, Body extends object>(
 
   return { kind, maxPhotos, drafts, queue, lastSent, takeBack, discard };
 }
-
-export type Posts<Values extends PostValues> = ReturnType<
-  typeof definePosts<Values, object>
->;

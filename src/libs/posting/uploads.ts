@@ -17,8 +17,8 @@ export const uploads = createStore<Partial<Record<string, Upload>>>({});
 const slots = new Semaphore(UPLOADS_AT_ONCE);
 const underWay = new Map<string, { url: Promise<string>; stop(): void }>();
 
-const report = (file: string, upload: Upload) =>
-  uploads.set({ ...uploads.get(), [file]: upload });
+const report = (file: string, state: Upload) =>
+  uploads.set({ ...uploads.get(), [file]: state });
 
 const forget = (file: string) => uploads.set(omit(uploads.get(), [file]));
 

@@ -35,9 +35,8 @@ export const posting = {
     draft: 'Draft',
     edit: 'Unsaved changes',
     resume: 'Resume',
-    resumeNamed: 'Resume {{title}}',
+    actOn: '{{action}}: {{title}}',
     discard: 'Discard',
-    discardNamed: 'Discard {{title}}',
     discardQuestion: 'Discard this draft?',
     discardWarning: 'What you added to it will be lost.',
   },
@@ -108,7 +107,7 @@ export const posting = {
     titleExample: 'Moving sale, whole house',
     categories: 'Categories',
     categoryNeeded: 'Choose at least one category.',
-    suggested: 'Suggested by your words',
+    suggested: 'Suggested',
     addSuggested: 'Add {{name}}',
     notes: 'Pricing notes',
     notesExample: 'Optional. Most things $1–$20.',
@@ -117,7 +116,7 @@ export const posting = {
   },
   when: {
     title: 'When',
-    zone: 'Hours are local to the sale ({{zone}} time).',
+    zone: 'Hours are local to the sale',
     needed: 'At least one date is needed.',
     presets: {
       thisSaturday: 'This Saturday 8–1',
@@ -126,6 +125,7 @@ export const posting = {
       tomorrow: 'Tomorrow',
     },
     pick: 'Pick a date',
+    choose: { date: 'Choose a day', time: 'Choose a time' },
     nextDay: 'Next day, same hours',
     another: 'Another date',
     endsLater: 'Ends on a later day',
@@ -145,7 +145,6 @@ export const posting = {
   where: {
     title: 'Where',
     postalCode: 'Postal code',
-    notAPostalCode: 'That does not look like a postal code.',
     street: 'Street address',
     streetExample: '12 Example Lane',
     useLocation: 'Use my location',
@@ -155,7 +154,7 @@ export const posting = {
     lookupFailed: 'The address could not be looked up.',
     lookupLater: 'The address will be looked up when you are connected.',
     found: 'Is this your house? Drag the pin if not.',
-    placed: 'The pin stays where you put it.',
+    placed: 'Your sale is pinned.',
     approximate:
       'There is no street map here, so directions will use the address that you typed.',
     unsure:
@@ -179,6 +178,7 @@ export const posting = {
       opening: 'At opening',
     },
     manualHint: 'Reveal it from your sale, or send it to one buyer in a chat.',
+    keptHint: 'It will be revealed at the time that you set before.',
     timedHint: 'Everyone will see the address from {{day}} at {{time}}.',
     passed: 'That time has passed. Choose another, or turn the blur off.',
   },
@@ -210,8 +210,10 @@ export const posting = {
     categories: 'Choose a category',
     noDates: 'Choose a date',
     hours: 'Fix the hours on {{day}}',
-    noPostalCode: 'Add your postal code',
-    postalCode: 'Check the postal code',
+    postalCode: {
+      missing: 'Add your postal code',
+      wrong: 'Check the postal code',
+    },
     lookingUp: 'Finding your address…',
     lookupFailed: 'Look up the address again',
     pin: 'Confirm the pin on the map',
@@ -254,6 +256,10 @@ export const posting = {
       confirm: 'Delete for good',
       done: 'Your sale is deleted.',
     },
+  },
+  reminder: {
+    title: 'Your sale opens in an hour',
+    body: 'Shoppers cannot see the address of “{{title}}” yet. Tap to reveal it.',
   },
   rain: {
     title: 'Rain plan',

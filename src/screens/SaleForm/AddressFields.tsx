@@ -1,0 +1,62 @@
+import Place from '@material-design-icons/svg/outlined/place.svg';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField } from '../../components/FormTextField';
+import { ListRow } from '../../components/ListRow';
+import { FieldAnchor } from '../../components/posting/FieldAnchor';
+import { useStreetSuggestions } from '../../libs/posting/useAddressLookup';
+import type { FieldProps } from './field-props';
+
+export function AddressFields({ form, values, errorAt }: FieldProps) {
+  const { t } = useTranslation();
+  const suggestions = useStreetSuggestions(values);
+  return (
+    <View>
+      <View style={styles.row}>
+        <FieldAnchor name="postalCode" style={styles.postalCode}>
+          <FormTextField
+            control={form.control}
+            name="postalCode"
+            label={t('posting.where.postalCode')}
+            error={errorAt('postalCode')}
+            autoComplete="postal-code"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            keyboardType="numbers-and-punctuation"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('street')}
+          />
+        </FieldAnchor>
+        <FieldAnchor name="street" style={styles.street}>
+          <FormTextField
+            control={form.control}
+            name="street"
+            label={t('posting.where.street')}
+            placeholder={t('posting.where.streetExample')}
+            error={errorAt('street')}
+            autoComplete="address-line1"
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        </FieldAnchor>
+      </View>
+      {suggestions.map(street => (
+        <ListRow
+          key={street}
+          icon={Place}
+          title={street}
+          right={null}
+          onPress={() => form.setValue('street', street)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  postalCode: { flex: 1, minWidth: 100 },
+  street: { flex: 2 },
+});
