@@ -1,7 +1,7 @@
 import { metresBetween, type Point } from './geo';
 import type { SaleCard, SaleLocation } from './sale';
 import { hoursAt, type Schedule } from './sale-hours';
-import { exactPointOf } from './sale-state';
+import { exactPointOf, publicPointOf } from './sale-state';
 
 /** A pin nudged along the same driveway is still the same place. */
 const SAME_PLACE_METRES = 30;
@@ -22,6 +22,10 @@ export function addressOf({ street, town, postalCode }: SaleLocation) {
     part !== '' && !typedAfterStreet.join().includes(part.toLowerCase());
   return [street, ...[town, postalCode].filter(isMissing)].join(', ');
 }
+
+/** The house if this viewer may see it, otherwise the blurred point. */
+export const knownPointOf = (location: SaleLocation): Point =>
+  exactPointOf(location) ?? publicPointOf(location);
 
 /** An approximate pin may be a postal code's centre: nobody is sent there. */
 export function destinationOf(location: SaleLocation): Point | string | null {

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { SaleCard } from '#domain/sale';
 import type { DateBlock } from '#domain/sale-dates';
 import {
@@ -16,97 +17,90 @@ import {
   formatTime,
   formatWhen,
   isDeviceTime,
+  nameByCalendar,
   nameDay,
   todayAtSale,
 } from './time.utils';
 
-export type ZonedSchedule = Schedule & Pick<SaleCard, 'timeZone'>;
+/** Without `timeZone`, a line never says whose time it gives. */
+type Subject = Schedule & Partial<Pick<SaleCard, 'timeZone'>>;
 
 interface HoursLine {
   text: string;
   tone: Tone;
 }
 
+const COUNTDOWNS = {
+  upcoming: 'sale.hours.opensIn',
+  open: 'sale.hours.closesIn',
+  paused: 'sale.hours.reopensIn',
+} as const;
+
 /** "8 AM (New York time)", for a user whose clock differs from the sale's. */
-export function withZone(text: string, saleTime: string, timeZone: string) {
-  if (isDeviceTime(saleTime)) {
+export function withZone(text: string, saleTimes: string[], timeZone?: string) {
+  if (!timeZone || saleTimes.every(isDeviceTime)) {
     return text;
   }
   const city = timeZone.replace(/.*\//, '').replace(/_/g, ' ');
   return t('sale.time.inZone', { text, city });
 }
 
-/** Null until the last hour. Rounded up, so that it never reads 0. */
-function countdownTo(saleTime: string, now: number): number | null {
-  const minutes = Math.ceil((Date.parse(saleTime) - now) / MINUTE_MS);
-  return minutes * MINUTE_MS < HOUR_MS ? minutes : null;
-}
+const DESCRIPTIONS = {
+  upcoming: ({ start }: DateBlock, now: number) =>
+    t('sale.hours.opens', { when: formatWhen(start, now) }),
 
-function describeOpen(block: DateBlock, timeZone: string, now: number) {
-  const minutes = countdownTo(block.end, now);
-  if (minutes !== null) {
-    return t('sale.hours.closesIn', { minutes });
-  }
-  const today = todayAtSale(block.end, now);
-  const lastDay = lastDayOf(block);
-  const time = formatClosingTime(block);
-  const text =
-    lastDay === today
+  open(block: DateBlock, now: number) {
+    const today = todayAtSale(block.end, now);
+    const lastDay = lastDayOf(block);
+    const time = formatClosingTime(block);
+    return lastDay === today
       ? t('sale.hours.openUntil', { time })
-      : t('sale.hours.openUntilDay', { day: nameDay(lastDay, today), time });
-  return withZone(text, block.end, timeZone);
-}
+      : t('sale.hours.openUntilDay', {
+          day: nameByCalendar(lastDay, today),
+          time,
+        });
+  },
 
-function describeUpcoming({ start }: DateBlock, timeZone: string, now: number) {
-  const minutes = countdownTo(start, now);
-  if (minutes !== null) {
-    return t('sale.hours.opensIn', { minutes });
-  }
-  const text = t('sale.hours.opens', { when: formatWhen(start, now) });
-  return withZone(text, start, timeZone);
-}
-
-function describePaused({ start }: DateBlock, timeZone: string, now: number) {
-  const minutes = countdownTo(start, now);
-  if (minutes !== null) {
-    return t('sale.hours.reopensIn', { minutes });
-  }
-  const day = nameDay(start, todayAtSale(start, now));
-  const text = t('sale.hours.reopens', { day, time: formatTime(start) });
-  return withZone(text, start, timeZone);
-}
-
-const DESCRIBERS = {
-  open: describeOpen,
-  upcoming: describeUpcoming,
-  paused: describePaused,
+  paused({ start }: DateBlock, now: number) {
+    const today = todayAtSale(start, now);
+    const time = formatTime(start);
+    return dayOf(start) === today
+      ? t('sale.hours.reopensAt', { time })
+      : t('sale.hours.reopensOn', { day: nameByCalendar(start, today), time });
+  },
 };
 
 /** "Opens tomorrow at 8 AM", "Open now · closes in 40 min", "Ended". */
-export function liveHoursLine(sale: ZonedSchedule, now: number): HoursLine {
+export function liveHoursLine(sale: Subject, now: number): HoursLine {
   const hours = hoursAt(sale, now);
   if (hours.phase === 'ended') {
     return { text: t('sale.hours.ended'), tone: 'muted' };
   }
-  return {
-    text: DESCRIBERS[hours.phase](hours.block, sale.timeZone, now),
-    tone: hours.phase === 'open' ? 'open' : 'text',
-  };
+
+  const { phase, block } = hours;
+  const tone = phase === 'open' ? 'open' : 'text';
+  const nextChange = phase === 'open' ? block.end : block.start;
+  // Rounded up, so that it never reads 0.
+  const minutes = Math.ceil((Date.parse(nextChange) - now) / MINUTE_MS);
+  if (minutes * MINUTE_MS < HOUR_MS) {
+    return { text: t(COUNTDOWNS[phase], { minutes }), tone };
+  }
+  const text = DESCRIPTIONS[phase](block, now);
+  return { text: withZone(text, [nextChange], sale.timeZone), tone };
 }
 
 /** For a row, which has no list of dates under it: "Tomorrow 8 AM – 1 PM". */
-export function shortHoursLine(sale: ZonedSchedule, now: number): HoursLine {
+export function shortHoursLine(sale: Subject, now: number): HoursLine {
   const hours = hoursAt(sale, now);
   if (hours.phase === 'ended' || hours.phase === 'open') {
     return liveHoursLine(sale, now);
   }
-  const { start } = hours.block;
-  const day = nameDay(start, todayAtSale(start, now));
+  const { start, end } = hours.block;
   const text = t('sale.hours.next', {
-    day: day.charAt(0).toUpperCase() + day.slice(1),
+    day: upperFirst(nameDay(start, todayAtSale(start, now))),
     hours: formatHours(hours.block),
   });
-  return { text: withZone(text, start, sale.timeZone), tone: 'text' };
+  return { text: withZone(text, [start, end], sale.timeZone), tone: 'text' };
 }
 
 /** "Day 2 of 2", while a sale of several days has hours left today. */

@@ -78,6 +78,9 @@ export function formatBlock(block: DateBlock): string {
 const deviceOffsetAt = (instant: number) =>
   -new Date(instant).getTimezoneOffset() * MINUTE_MS;
 
+export const deviceClockAt = (instant: number) =>
+  withoutOffset(new Date(instant + deviceOffsetAt(instant)).toISOString());
+
 /** Whether the user's own clock will read the same as the sale's. */
 export const isDeviceTime = (saleTime: string) =>
   offsetOf(saleTime) === deviceOffsetAt(Date.parse(saleTime));
@@ -89,24 +92,33 @@ export const isDeviceTime = (saleTime: string) =>
  */
 export function todayAtSale(saleTime: string, now: number): string | null {
   if (isDeviceTime(saleTime)) {
-    return dayOf(new Date(now + deviceOffsetAt(now)).toISOString());
+    return dayOf(deviceClockAt(now));
   }
   const earliest = dayOf(saleClockAt(now - HOUR_MS, saleTime));
   const latest = dayOf(saleClockAt(now + HOUR_MS, saleTime));
   return earliest === latest ? earliest : null;
 }
 
-/** "today", "tomorrow", "Sat" or "Sat, May 15": the shortest that is clear. */
+const daysUntil = (day: string, today: string | null) =>
+  today === null ? Infinity : daysBetween(today, day);
+
+/** "Sat" within the coming days, otherwise "Sat, May 15". */
+export function nameByCalendar(day: string, today: string | null): string {
+  return daysUntil(day, today) <= DAYS_NAMED_BY_WEEKDAY
+    ? formatWeekday(day)
+    : formatDay(day);
+}
+
+/** The same, but with "today" and "tomorrow". */
 export function nameDay(day: string, today: string | null): string {
-  const daysAhead = today === null ? Infinity : daysBetween(today, day);
-  if (daysAhead === 0) {
-    return t('sale.time.today');
+  switch (daysUntil(day, today)) {
+    case 0:
+      return t('sale.time.today');
+    case 1:
+      return t('sale.time.tomorrow');
+    default:
+      return nameByCalendar(day, today);
   }
-  if (daysAhead === 1) {
-    return t('sale.time.tomorrow');
-  }
-  const isThisWeek = daysAhead > 0 && daysAhead <= DAYS_NAMED_BY_WEEKDAY;
-  return isThisWeek ? formatWeekday(day) : formatDay(day);
 }
 
 /** "tomorrow at 8 AM". */
