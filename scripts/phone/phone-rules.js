@@ -1,7 +1,7 @@
 import { ESLint } from 'eslint';
 
 const BROWSER_MODULE =
-  /node_modules\/(react-dom|react-native-web|maplibre-gl|idb-keyval)\/|\.web\.[jt]sx?$/;
+  /node_modules\/(react-dom|react-native-web|maplibre-gl|idb-keyval)\/|^src\/.*\.web\.tsx?$/;
 
 // React Native does define `window` and `navigator`, but next to nothing in them.
 const MISSING_GLOBALS = `
