@@ -1,10 +1,11 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
 const defaults = getDefaultConfig(__dirname);
 const { assetExts, sourceExts } = defaults.resolver;
 
 // An imported .svg file is a component, not a picture.
-module.exports = mergeConfig(defaults, {
+const config = mergeConfig(defaults, {
   transformer: {
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),
@@ -13,4 +14,9 @@ module.exports = mergeConfig(defaults, {
     assetExts: assetExts.filter(extension => extension !== 'svg'),
     sourceExts: [...sourceExts, 'svg'],
   },
+});
+
+module.exports = withSentryConfig(config, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
 });
