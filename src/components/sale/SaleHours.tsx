@@ -13,6 +13,7 @@ import {
   formatBlock,
   formatDay,
   formatHours,
+  isDeviceTime,
 } from '../../libs/utils/time.utils';
 import type { ShownSale } from '../../types/sale.types';
 import { AppText } from '../AppText';
@@ -29,12 +30,13 @@ export function SaleHours({ sale, action }: Props) {
   const { status, dates, timeZone } = sale;
   const line = liveHoursLine({ status, dates }, now);
   const progress = dayOfSaleLine(sale, now);
-  const times = dates.flatMap(({ start, end }) => [start, end]);
+  const label = t('sale.hours.label');
+  const foreign = dates.find(({ start }) => !isDeviceTime(start));
 
   return (
     <FactRow
       icon={Clock}
-      label={withZone(t('sale.hours.label'), times, timeZone)}
+      label={foreign ? withZone(label, foreign.start, timeZone) : label}
       value={line.text}
       valueTone={line.tone}
     >

@@ -10,27 +10,28 @@ export function describeArea({ town }: SaleLocation): string {
   return town ? t('sale.where.area', { town }) : t('sale.where.unnamedArea');
 }
 
-function describeRevealTime({ revealAt, timeZone }: ShownSale, now: number) {
-  return revealAt && withZone(formatWhen(revealAt, now), [revealAt], timeZone);
-}
-
 /** When or how a shopper who has no address will get one. */
 export function describeLock(sale: ShownSale, now: number): string {
+  const { revealAt, timeZone } = sale;
   if (hasEnded(sale, now)) {
     return t('sale.where.lockedForGood');
   }
-  if (sale.revealAt === null) {
+  if (revealAt === null) {
     return t('sale.where.unlocksBySeller');
   }
-  return Date.parse(sale.revealAt) <= now
-    ? t('sale.where.unlocksOnline')
-    : t('sale.where.unlocksAt', { when: describeRevealTime(sale, now) });
+  if (Date.parse(revealAt) <= now) {
+    return t('sale.where.unlocksOnline');
+  }
+  const when = formatWhen(revealAt, now);
+  return withZone(t('sale.where.unlocksAt', { when }), revealAt, timeZone);
 }
 
 /** Reminds a seller, who sees their own address, of what others see. */
 export function describeOwnBlur(sale: ShownSale, now: number): string {
-  const when = !hasEnded(sale, now) && describeRevealTime(sale, now);
-  return when
-    ? t('sale.where.ownUnlocksAt', { when })
-    : t('sale.where.ownBlurred');
+  const { revealAt, timeZone } = sale;
+  if (revealAt === null || hasEnded(sale, now)) {
+    return t('sale.where.ownBlurred');
+  }
+  const when = formatWhen(revealAt, now);
+  return withZone(t('sale.where.ownUnlocksAt', { when }), revealAt, timeZone);
 }

@@ -48,7 +48,11 @@ async function recheck(seen: SaleCard): Promise<SaleCard | null> {
   }
 }
 
-async function acceptsWarnings({ seen, driveSeconds }: Trip, sale: SaleCard) {
+async function acceptsWarnings(
+  { seen, driveSeconds }: Trip,
+  sale: SaleCard,
+  address: string,
+) {
   const now = serverNow();
   const arrival = now + driveSeconds * SECOND_MS;
   const warnings = findTripWarnings(seen, sale, { now, arrival });
@@ -60,7 +64,7 @@ async function acceptsWarnings({ seen, driveSeconds }: Trip, sale: SaleCard) {
   const hours = liveHoursLine(sale, now).text;
   const duration = formatDuration(driveSeconds);
   const details: Record<TripWarning, string> = {
-    newPlace: t('sale.directions.nowAt', { address: addressOf(sale) }),
+    newPlace: t('sale.directions.nowAt', { address }),
     newDates: sale.dates.map(formatBlock).join('\n'),
     closedNow: hours,
     closesBeforeArrival: t('sale.directions.driveTakes', { hours, duration }),
@@ -97,7 +101,7 @@ async function setOff(trip: Trip) {
   if (!destination || !address) {
     return showToast(t('sale.directions.withdrawn'));
   }
-  const isGoing = await acceptsWarnings(trip, sale);
+  const isGoing = await acceptsWarnings(trip, sale, address);
   if (isGoing && !(await openDirections(destination))) {
     await offerToCopy(address);
   }

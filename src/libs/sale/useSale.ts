@@ -4,6 +4,7 @@ import { MAX_WATCHED_SALES } from '#domain/api/socket';
 import { saleCardSchema, type SaleCard } from '#domain/sale';
 import { hasEnded } from '#domain/sale-state';
 import { SECOND_MS } from '#domain/units';
+import { ApiError } from '../../services/api-error';
 import { sendFrame } from '../../services/socket.service';
 import type { OpenedSale } from '../../types/sale.types';
 import { useFromNow } from '../clock/useNow';
@@ -54,7 +55,9 @@ export function useSale(saleId: string) {
     useApiQuery(salesApi.getSale, { params: { id: saleId } });
   useLiveChanges(saleId);
 
-  const isConfirmed = isFetchedAfterMount && !error && data !== undefined;
+  const isGone = error instanceof ApiError && error.status === 404;
+  const isFresh = isFetchedAfterMount && !error && data !== undefined;
+  const isConfirmed = isFresh || isGone;
   const sale = useMemo((): OpenedSale | undefined => {
     // A list may have brought news since the whole sale was last fetched.
     const card = !isConfirmed && findCached(saleCardSchema, saleId);
@@ -65,9 +68,9 @@ export function useSale(saleId: string) {
   const isRevealDue = useFromNow(now => sale && awaitsReveal(sale, now));
   useEffect(() => {
     if (isRevealDue) {
-      const ask = () => void refetch({ cancelRefetch: false });
+      const ask = () => refetch({ cancelRefetch: false });
       const timer = setInterval(ask, REVEAL_RETRY_MS);
-      ask();
+      void ask();
       return () => clearInterval(timer);
     }
   }, [isRevealDue, refetch]);

@@ -37,8 +37,8 @@ const COUNTDOWNS = {
 } as const;
 
 /** "8 AM (New York time)", for a user whose clock differs from the sale's. */
-export function withZone(text: string, saleTimes: string[], timeZone?: string) {
-  if (!timeZone || saleTimes.every(isDeviceTime)) {
+export function withZone(text: string, saleTime: string, timeZone?: string) {
+  if (!timeZone || isDeviceTime(saleTime)) {
     return text;
   }
   const city = timeZone.replace(/.*\//, '').replace(/_/g, ' ');
@@ -86,7 +86,7 @@ export function liveHoursLine(sale: Subject, now: number): HoursLine {
     return { text: t(COUNTDOWNS[phase], { minutes }), tone };
   }
   const text = DESCRIPTIONS[phase](block, now);
-  return { text: withZone(text, [nextChange], sale.timeZone), tone };
+  return { text: withZone(text, nextChange, sale.timeZone), tone };
 }
 
 /** For a row, which has no list of dates under it: "Tomorrow 8 AM – 1 PM". */
@@ -95,12 +95,12 @@ export function shortHoursLine(sale: Subject, now: number): HoursLine {
   if (hours.phase === 'ended' || hours.phase === 'open') {
     return liveHoursLine(sale, now);
   }
-  const { start, end } = hours.block;
+  const { start } = hours.block;
   const text = t('sale.hours.next', {
     day: upperFirst(nameDay(start, todayAtSale(start, now))),
     hours: formatHours(hours.block),
   });
-  return { text: withZone(text, [start, end], sale.timeZone), tone: 'text' };
+  return { text: withZone(text, start, sale.timeZone), tone: 'text' };
 }
 
 /** "Day 2 of 2", while a sale of several days has hours left today. */

@@ -4,9 +4,7 @@ export const sale = {
   about: 'about {{travel}}',
   pricingNotes: 'Pricing notes',
   items: 'At this sale',
-  restMissing: 'The seller, their items and more photos haven’t loaded.',
   report: 'Report',
-  reportSale: 'Report this sale',
   time: {
     am: '{{time}} AM',
     pm: '{{time}} PM',
@@ -45,6 +43,7 @@ export const sale = {
     noEarlyBirds: 'No early birds',
   },
   notice: {
+    stale: 'The latest details didn’t load.',
     ended: 'This sale has ended',
     endedHint: 'Follow the seller to hear about their next one.',
     endedOwnHint: 'Only you can see its address now.',
@@ -55,8 +54,8 @@ export const sale = {
     moved: 'The dates have changed',
     cancelled_one: 'A day was cancelled',
     cancelled_other: 'Some days were cancelled',
-    was: 'Was {{block}}',
-    notOn: 'No longer on {{block}}',
+    movedFrom: 'Was {{block}}',
+    cancelledFrom: 'No longer on {{block}}',
   },
   where: {
     label: 'Where',
@@ -96,7 +95,6 @@ export const sale = {
   },
   share: {
     label: 'Share',
-    own: 'Share sale',
     heading: 'Yard sale: {{title}}',
     copied: 'Link and details copied',
     failed: 'Sharing didn’t work. Please try again.',
