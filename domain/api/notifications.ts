@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { idSchema } from '../fields';
-import { PAGE_SIZE } from '../limits';
 import { notificationSchema } from '../notification';
 import type { Api } from './endpoint';
 import { pageOf, pageQuery } from './parameters';
@@ -25,9 +24,9 @@ export const notificationsApi = {
   markNotificationsRead: {
     method: 'put',
     path: '/notifications/read',
-    summary: 'Mark some of your notifications as read, or all of them',
+    summary: 'Mark your notifications about one thing as read, or all of them',
     access: 'account',
-    body: z.object({ ids: z.array(idSchema).max(PAGE_SIZE.max).optional() }),
+    body: z.object({ refId: idSchema.optional() }),
   },
   getBadgeCounts: {
     method: 'get',

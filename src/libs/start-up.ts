@@ -19,6 +19,7 @@ import { correctClock, restoreClock, saveClock } from './clock/server-clock';
 import { isOnline } from './hooks/useOnline';
 import { flushOutbox } from './outbox/outbox';
 import { syncReminders } from './posting/reminders';
+import './chat/messages';
 import './posting/sale-posts';
 import { forgetWithdrawnRecords } from './queries/cached-records';
 import {

@@ -23,7 +23,7 @@ export type StackRoutes = {
   ItemDetail: { itemId: string };
   ItemForm: { itemId?: string; saleId?: string; draftId?: string } | undefined;
   PlanRoute: undefined;
-  Thread: { threadId: string; prefill?: string };
+  Thread: { threadId: string };
   Notifications: undefined;
   Profile: undefined;
   EditProfile: undefined;

@@ -8,7 +8,7 @@ import { spendQuota, type Quota } from '../../platform/quota';
 import type { ThreadRow } from '../../platform/tables/messaging';
 import { GUEST, type Member } from '../../policy/viewer';
 import { releasePhotos } from '../media/photo-uses';
-import { markReadAbout } from '../notifications/notifications.store';
+import { markNotificationsRead } from '../notifications/notifications.service';
 import { canReach } from '../safety/blocks';
 import { findAbandonedPhotoMessageIds } from './messages.store';
 import { findSubjects, type Subject } from './subjects.store';
@@ -87,12 +87,11 @@ export function markThreadRead(
   threadId: string,
   socketId: string,
 ) {
-  return inTransaction(outer, async ({ db, bus }) => {
+  return inTransaction(outer, async context => {
+    const { db, bus } = context;
     await clearUnread(db, await getOwnThread(db, userId, threadId), userId);
-    await markReadAbout(db, userId, threadId);
     await bus.publish(db, { type: 'thread:read', threadId, userId, socketId });
-    // Reaches the reading device too, whose counts are now out of date.
-    await bus.publish(db, { type: 'notifications:read', userId });
+    await markNotificationsRead(context, userId, threadId);
   });
 }
 

@@ -13,7 +13,7 @@ export const notificationsRoutes: Routes<typeof notificationsApi> = {
     listNotifications(context.db, viewer, query),
 
   markNotificationsRead: ({ context, viewer, body }) =>
-    markNotificationsRead(context, viewer.id, body.ids),
+    markNotificationsRead(context, viewer.id, body.refId),
 
   async getBadgeCounts({ context: { db }, viewer }) {
     const [messages, notifications, reports] = await Promise.all([

@@ -68,10 +68,10 @@ export async function notifyOfPost(
 export function markNotificationsRead(
   outer: Context,
   userId: string,
-  ids?: string[],
+  refId?: string,
 ) {
   return inTransaction(outer, async ({ db, bus }) => {
-    await markRead(db, userId, ids);
+    await markRead(db, userId, refId);
     await bus.publish(db, { type: 'notifications:read', userId });
   });
 }

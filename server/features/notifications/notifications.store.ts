@@ -111,16 +111,10 @@ export function combineNewPosts(
     .returning(['id', 'userId']);
 }
 
-const unreadOf = (db: Knex, userId: string) =>
-  db('notifications').where({ userId, read: false });
-
-export async function markRead(db: Knex, userId: string, ids?: string[]) {
-  const unread = unreadOf(db, userId);
-  await (ids ? unread.whereIn('id', ids) : unread).update({ read: true });
-}
-
-export async function markReadAbout(db: Knex, userId: string, refId: string) {
-  await unreadOf(db, userId).where({ refId }).update({ read: true });
+export async function markRead(db: Knex, userId: string, refId?: string) {
+  await db('notifications')
+    .where({ userId, read: false, ...(refId && { refId }) })
+    .update({ read: true });
 }
 
 export async function removeNotificationsBefore(db: Knex, time: number) {

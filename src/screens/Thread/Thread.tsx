@@ -1,6 +1,71 @@
+import Bubble from '@material-design-icons/svg/outlined/chat_bubble_outline.svg';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { messagingApi } from '#domain/api/messaging';
+import { threadSchema, type Thread } from '#domain/thread';
+import { AccountOnly } from '../../components/account/AccountOnly';
+import { Banner } from '../../components/Banner';
+import { Footer } from '../../components/Footer';
 import { Header } from '../../components/Header';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { otherNameIn } from '../../libs/chat/threads';
+import { useApiQuery } from '../../libs/queries/api-queries';
+import { findCached } from '../../libs/queries/cached-records';
+import { useUser } from '../../libs/session/session';
+import type { StackProps } from '../../types/navigation.types';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { SubjectLink } from './SubjectLink';
+import { ThreadMenu } from './ThreadMenu';
 
-export function ThreadScreen() {
-  return <Screen header={<Header title="Thread" />} />;
+export function ThreadScreen({ route }: StackProps<'Thread'>) {
+  const { t } = useTranslation();
+  const { threadId: id } = route.params;
+  const query = useApiQuery(
+    messagingApi.getThread,
+    { params: { id } },
+    {
+      enabled: useUser() !== null,
+      subscribed: useIsFocused(),
+      placeholderData: () => findCached(threadSchema, id),
+    },
+  );
+  const header = (
+    <Header
+      title={query.data ? otherNameIn(query.data) : t('chat.thread.title')}
+      right={query.data?.other && <ThreadMenu other={query.data.other} />}
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <AccountOnly
+        icon={Bubble}
+        title={t('chat.inbox.guest.title')}
+        hint={t('chat.inbox.guest.hint')}
+      >
+        <QueryView query={query}>
+          {thread => <Conversation key={thread.id} thread={thread} />}
+        </QueryView>
+      </AccountOnly>
+    </Screen>
+  );
+}
+
+function Conversation({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const canWrite = useUser()?.status === 'active' && !thread.closed;
+  return (
+    <>
+      <SubjectLink thread={thread} />
+      <MessageList thread={thread} />
+      {canWrite && <Composer thread={thread} />}
+      {thread.closed && (
+        <Footer>
+          <Banner message={t(`chat.thread.closed.${thread.closed}`)} />
+        </Footer>
+      )}
+    </>
+  );
 }

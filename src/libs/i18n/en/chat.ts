@@ -1,1 +1,89 @@
-export const chat = {} as const;
+export const chat = {
+  deletedUser: 'Deleted user',
+  askForAddress:
+    'Hi! I’d like to come to your sale. Could you send me the address?',
+  inbox: {
+    unread_one: '{{count}} unread message',
+    unread_other: '{{count}} unread messages',
+    guest: {
+      title: 'Your messages',
+      hint: 'Sign in to talk to buyers and sellers without giving out your number.',
+    },
+    empty: {
+      title: 'No messages yet',
+      hint: 'Open a sale or an item and tap Message to ask the seller about it.',
+    },
+    latest: {
+      none: 'No messages yet',
+      text: 'Message hidden',
+      photo: 'Photo',
+      address: 'Address shared',
+    },
+  },
+  thread: {
+    title: 'Conversation',
+    menu: 'More options',
+    open: { sale: 'View sale', item: 'View item' },
+    gone: {
+      sale: 'This sale is no longer available',
+      item: 'This item is no longer available',
+    },
+    empty: {
+      title: 'Say hello',
+      hint: 'Phone numbers and emails are masked here, to keep you both safe.',
+    },
+    closed: {
+      sold: 'This item has been sold, so this conversation is closed.',
+      blocked: 'You blocked this user. You can unblock them from Profile.',
+      deleted: 'This account has been deleted.',
+    },
+  },
+  composer: {
+    label: 'Message',
+    send: 'Send',
+    attach: 'Attach a photo',
+    tooLong: 'Use at most {{max}} characters. This has {{length}}.',
+  },
+  message: {
+    from: '{{name}}: {{text}}',
+    you: 'You',
+    menu: 'Message options',
+    copy: 'Copy',
+    copied: 'Copied',
+    notCopied: 'That could not be copied',
+    report: 'Report message',
+    openPhoto: 'Open photo',
+    hidden: 'This message was hidden after it was reported.',
+    masked: 'Contact details were masked. For your safety, keep talking here.',
+    pending: 'Pending',
+    retry: 'Retry',
+    discard: 'Delete',
+  },
+  address: {
+    share: 'Share exact address',
+    title: 'Exact address',
+    withdrawn: 'This address is no longer shared.',
+  },
+  notifications: {
+    title: 'Notifications',
+    markAllRead: 'Mark all as read',
+    unread: 'Unread',
+    hint: 'You will hear here about messages, posts by sellers you follow and changes to sales you saved.',
+    guest: 'Your notifications',
+    empty: 'No notifications yet',
+    openThread: 'Open the conversation',
+    openSeller: 'See the profile',
+    types: {
+      new_post_one: 'New from {{name}}',
+      new_post_other: '{{count}} new posts from {{name}}',
+      message_one: '{{name}} sent you a message',
+      message_other: '{{name}} sent you {{count}} messages',
+      address_shared: '{{name}} shared an address with you',
+      sale_moved: '{{name}} changed the dates of a sale',
+      sale_day_cancelled: '{{name}} cancelled a day of a sale',
+      sale_ended: '{{name}} ended a sale early',
+      address_revealed: '{{name}} revealed the address of a sale',
+      content_hidden: 'Something of yours was reported and is hidden',
+    },
+  },
+} as const;

@@ -1,1 +1,71 @@
-export const safety = {} as const;
+export const safety = {
+  block: {
+    action: 'Block',
+    question: 'Block {{name}}?',
+    effect:
+      'You will not see each other’s posts or be able to message each other, and any address shared between you is taken back.',
+    done: '{{name}} is blocked',
+  },
+  blocked: {
+    title: 'Blocked users',
+    empty: 'You haven’t blocked anyone',
+    hint: 'People you block can’t message you or see your posts.',
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock {{name}}',
+    unblocked: '{{name}} is unblocked',
+  },
+  reasons: {
+    scam: 'Scam',
+    prohibited: 'Prohibited goods',
+    offensive: 'Offensive',
+    spam: 'Spam',
+    other: 'Other',
+  },
+  report: {
+    action: 'Report',
+    titles: {
+      user: 'Report user',
+      sale: 'Report sale',
+      item: 'Report item',
+      message: 'Report message',
+    },
+    guest: 'Sign in to report',
+    hint: 'A moderator will look at it. The person you report is not told who reported them.',
+    reason: 'What is wrong?',
+    chooseReason: 'Choose a reason.',
+    note: 'Note (optional)',
+    send: 'Send report',
+    sent: 'Report sent. Thank you.',
+  },
+  moderation: {
+    title: 'Moderation',
+    adminsOnly: 'For moderators only',
+    adminsOnlyHint: 'Sign in with a moderator’s account to review reports.',
+    tabs: { open: 'Open', actioned: 'Actioned' },
+    empty: { open: 'No open reports', actioned: 'Nothing has been actioned' },
+    emptyHint: {
+      open: 'New reports appear here as they arrive.',
+      actioned: 'What you hide and whom you suspend is listed here, to undo.',
+    },
+    targets: { user: 'User', sale: 'Sale', item: 'Item', message: 'Message' },
+    states: { held: 'On hold', hidden: 'Hidden', deleted: 'Deleted' },
+    by: 'By {{name}}',
+    suspended: 'Suspended',
+    note: 'Reporter’s note: {{note}}',
+    photo: 'Reported photo {{number}}',
+    actions: {
+      dismiss: 'Dismiss',
+      hide: 'Hide content',
+      suspend: 'Suspend user',
+      unhide: 'Show again',
+      reinstate: 'Lift suspension',
+    },
+    done: {
+      dismiss: 'Report dismissed',
+      hide: 'Content hidden',
+      suspend: 'User suspended',
+      unhide: 'Content is shown again',
+      reinstate: 'Suspension lifted',
+    },
+  },
+} as const;
