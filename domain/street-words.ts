@@ -14,8 +14,8 @@ export const STREET_TYPES = spellings(`
   circle cir circ crcl, close, court ct crt, crescent cres, drive dr drv,
   expressway expy, extension ext, freeway fwy, highway hwy, lane ln, loop,
   parkway pkwy pky, pike, place pl, plaza plz, road rd, route rte rt,
-  square sq, street st str strasse, terrace ter terr, trail trl tr,
-  turnpike tpke, way wy, rue, chemin ch, impasse imp, allee, rang`);
+  square sq, street st str strasse rue, terrace ter terr, trail trl tr,
+  turnpike tpke, way wy, chemin ch, impasse imp, allee, rang`);
 
 export const DIRECTIONS = spellings(`
   north n nord, south s sud, east e est, west w ouest o,

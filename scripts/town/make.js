@@ -20,10 +20,10 @@ const STEP = 40;
 const SETBACK = 24;
 const SMOOTHING_PASSES = 8;
 const HOUSE_CORNERS = [
-  [-7, -5],
-  [7, -5],
-  [7, 5],
-  [-7, 5],
+  [-9, -6],
+  [9, -6],
+  [9, 6],
+  [-9, 6],
 ];
 
 const nodes = [];
@@ -46,13 +46,13 @@ function bend([x, y]) {
   ];
 }
 
-function addNode(spot, tags) {
-  const [east, north] = bend(spot);
+function addBentNode([east, north], tags) {
   const { lat } = movePoint(CENTRE, north, 0);
   const { lng } = movePoint(CENTRE, east, 90);
   return add(nodes, { type: 'node', lat, lon: lng, tags });
 }
 
+const addNode = (spot, tags) => addBentNode(bend(spot), tags);
 const addWay = (refs, tags) => add(ways, { type: 'way', refs, tags });
 
 function addRing(spots, tags) {
@@ -146,6 +146,13 @@ function addRiver({ name, reach, halfWidth }) {
   });
 }
 
+function offsetsFrom([x, y], heading) {
+  return (ahead, left) => [
+    x + ahead * Math.cos(heading) - left * Math.sin(heading),
+    y + ahead * Math.sin(heading) + left * Math.cos(heading),
+  ];
+}
+
 function isFreeLot(lot, taken) {
   const [x, y] = lot;
   const isOnGround = ({ centre, radii }) =>
@@ -160,23 +167,24 @@ function isFreeLot(lot, taken) {
   );
 }
 
+/** Drawn after the bending, so that its walls stay square. */
+function addBuilding(lot, furtherAlong, tags) {
+  const [[x, y], [toX, toY]] = [bend(lot), bend(furtherAlong)];
+  const offset = offsetsFrom([x, y], Math.atan2(toY - y, toX - x));
+  const refs = HOUSE_CORNERS.map(corner => addBentNode(offset(...corner)));
+  addWay([...refs, refs[0]], tags);
+}
+
 /** Odd numbers on the left and even on the right, rising along the street. */
 function addHouses({ name, line }, otherStreets) {
   line.slice(1).forEach(([toX, toY], index) => {
     const [x, y] = line[index];
-    const heading = Math.atan2(toY - y, toX - x);
-    const offset = (ahead, left) => [
-      x + ahead * Math.cos(heading) - left * Math.sin(heading),
-      y + ahead * Math.sin(heading) + left * Math.cos(heading),
-    ];
+    const offset = offsetsFrom([x, y], Math.atan2(toY - y, toX - x));
     [SETBACK, -SETBACK].forEach((setback, side) => {
       const lot = offset(STEP / 2, setback);
       if (isFreeLot(lot, otherStreets)) {
         const { postcode, city } = postalAreaAt(lot);
-        const outline = HOUSE_CORNERS.map(([ahead, left]) =>
-          offset(STEP / 2 + ahead, setback + left),
-        );
-        addRing(outline, {
+        addBuilding(lot, offset(STEP, setback), {
           building: 'house',
           'addr:housenumber': String(2 * index + 1 + side),
           'addr:street': name,

@@ -5,7 +5,7 @@ import { PbfReader } from 'pbf';
 import { boundsAround, contains } from '#domain/bounds';
 import { metresBetween, type Point } from '#domain/geo';
 import { districtOf } from '#domain/postal-code';
-import { once } from './once';
+import { once } from 'es-toolkit';
 
 // The places that are known with no region imported. Importing their packages
 // would hold 50 to 90 MB each, so each is read on first use and cut down.

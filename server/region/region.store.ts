@@ -10,7 +10,7 @@ import {
   type Edition,
 } from './folders';
 import type { PostalCentre } from './gazetteer';
-import { once } from './once';
+import { once } from 'es-toolkit';
 import type {
   House,
   NumberRange,

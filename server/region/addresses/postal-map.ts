@@ -2,7 +2,7 @@ import { boundsAround, boundsOf, contains } from '#domain/bounds';
 import type { Point } from '#domain/geo';
 import { districtOf } from '#domain/postal-code';
 import { builtInCentre, builtInDistricts, nearest } from '../gazetteer';
-import { once } from '../once';
+import { once } from 'es-toolkit';
 import type { RegionWriter } from '../region-writer';
 import { Grid } from './grid';
 import { groupBy, median, middleOf, mostCommon } from './tally';

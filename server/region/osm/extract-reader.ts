@@ -4,7 +4,7 @@ import type { Point } from '#domain/geo';
 import type { AddressBuilder } from '../addresses/address-builder';
 import { OsmAddresses } from '../addresses/osm-addresses';
 import { MAX_NODES, tooLarge } from '../limits';
-import { once } from '../once';
+import { once } from 'es-toolkit';
 import { isDrivable, RoadExtract } from '../roads/road-extract';
 import {
   assemblePolygons,

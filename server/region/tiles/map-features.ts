@@ -32,7 +32,6 @@ export interface MapFeature {
   layer: 'lines' | 'areas' | 'places';
   kind: LineKind | AreaKind | PlaceKind;
   name?: string;
-  oneWay?: boolean;
   minZoom: number;
   bounds: Bounds;
   geometry: Geometry;
@@ -101,7 +100,6 @@ export function lineFeature(tags: Tags, lines: Line[]): MapFeature | undefined {
     ...drawing,
     layer: 'lines',
     name: tags.name ?? tags.ref,
-    oneWay: tags.oneway === 'yes',
     bounds: boundsOf(lines.flat()),
     geometry: {
       type: 'MultiLineString',

@@ -17,8 +17,8 @@ const ZOOM_BANDS = [
 ];
 
 function toGeoJson(feature: MapFeature, id: number): Feature {
-  const { geometry, kind, name, oneWay } = feature;
-  const properties = { kind, ...(name && { name }), ...(oneWay && { oneWay }) };
+  const { geometry, kind, name } = feature;
+  const properties = name ? { kind, name } : { kind };
   return { type: 'Feature', id, geometry, properties };
 }
 

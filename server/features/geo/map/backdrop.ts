@@ -10,7 +10,7 @@ import {
   zipTowns,
   type PostalCentre,
 } from '../../../region/gazetteer';
-import { once } from '../../../region/once';
+import { once } from 'es-toolkit';
 import {
   boundsOfTile,
   encodeTile,

@@ -17,10 +17,10 @@ const FONTS = ['Roboto', 'Helvetica Neue', 'Arial', 'sans-serif'];
 /** In pixels at zooms 9, 12, 15 and 18. Later kinds are drawn over earlier. */
 const ROAD_WIDTHS: [LineKind, number[]][] = [
   ['service', [0, 0, 1.2, 7]],
-  ['minor', [0.2, 1.3, 6, 24]],
-  ['middle', [0.7, 2.4, 8.5, 30]],
-  ['major', [1, 3, 9, 32]],
-  ['highway', [1.4, 3.4, 10, 34]],
+  ['minor', [0.5, 1.9, 6.5, 24]],
+  ['middle', [1, 3, 8.5, 30]],
+  ['major', [1.2, 3.4, 9, 32]],
+  ['highway', [1.5, 3.8, 10, 34]],
 ];
 
 export const byZoom = (...stops: (number | string)[]) => [
@@ -108,7 +108,7 @@ function roadLayers(palette: Palette): Layer[] {
     ...stroke(
       kind,
       palette.roadEdge,
-      widths.map((width, step) => width + 0.7 * step),
+      widths.map((width, step) => width + Math.max(0, step - 1) * 1.3),
     ),
     id: `edges-${kind}`,
   }));
