@@ -8,6 +8,7 @@ export async function createSavedTables(db: Knex) {
     table.uuid('targetId').notNullable().index();
     instant(table, 'createdAt').notNullable();
     table.primary(['userId', 'targetType', 'targetId']);
+    table.index(['userId', 'targetType', 'createdAt', 'targetId']);
   });
 
   await db.schema.createTable('visits', table => {
@@ -22,5 +23,6 @@ export async function createSavedTables(db: Knex) {
     belongsTo(table, 'sellerId', 'users').index();
     instant(table, 'createdAt').notNullable();
     table.primary(['followerId', 'sellerId']);
+    table.index(['followerId', 'createdAt', 'sellerId']);
   });
 }

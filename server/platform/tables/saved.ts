@@ -1,14 +1,26 @@
-export interface FavoriteRow {
+import type { FavoriteTarget } from '#domain/api/saved';
+
+export interface FavoriteRow extends FavoriteTarget {
   userId: string;
-  targetType: 'sale' | 'item';
-  targetId: string;
+  createdAt: number;
+}
+
+export interface VisitRow {
+  userId: string;
+  saleId: string;
+  visitedAt: number;
+}
+
+export interface FollowRow {
+  followerId: string;
+  sellerId: string;
   createdAt: number;
 }
 
 declare module 'knex/types/tables' {
   interface Tables {
     favorites: FavoriteRow;
-    visits: { userId: string; saleId: string; visitedAt: number };
-    follows: { followerId: string; sellerId: string; createdAt: number };
+    visits: VisitRow;
+    follows: FollowRow;
   }
 }
