@@ -1,7 +1,31 @@
+import furniture from '@material-design-icons/svg/filled/chair.svg';
+import clothing from '@material-design-icons/svg/filled/checkroom.svg';
+import electronics from '@material-design-icons/svg/filled/devices.svg';
+import tools from '@material-design-icons/svg/filled/handyman.svg';
+import home from '@material-design-icons/svg/filled/home.svg';
+import books from '@material-design-icons/svg/filled/menu_book.svg';
+import vintage from '@material-design-icons/svg/filled/radio.svg';
+import other from '@material-design-icons/svg/filled/sell.svg';
+import sports from '@material-design-icons/svg/filled/sports_basketball.svg';
+import kids from '@material-design-icons/svg/filled/toys.svg';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES, type Category } from '#domain/categories';
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
+
+/** The same as on the map's markers, which scripts/draw-markers.ts draws. */
+const ICONS = {
+  furniture,
+  vintage,
+  tools,
+  kids,
+  clothing,
+  electronics,
+  books,
+  home,
+  sports,
+  other,
+};
 
 interface Props {
   value: readonly Category[];
@@ -24,6 +48,7 @@ export function CategoryChips({ value, onChange, label, error }: Props) {
       {(onChange ? CATEGORIES : value).map(category => (
         <Chip
           key={category}
+          icon={ICONS[category]}
           label={t(`common.categories.${category}`)}
           selected={onChange && value.includes(category)}
           onPress={onChange && (() => onChange(toggled(category)))}

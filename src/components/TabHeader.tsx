@@ -1,8 +1,10 @@
 import Account from '@material-design-icons/svg/filled/account_circle.svg';
+import Flag from '@material-design-icons/svg/outlined/flag.svg';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useBadgeCounts } from '../libs/chat/useBadgeCounts';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
@@ -16,12 +18,22 @@ interface Props {
 export function TabHeader({ title, action }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { reports } = useBadgeCounts();
   return (
     <Header
       title={title}
       left={
-        <View style={styles.logo}>
+        <View style={styles.left}>
           <Logo />
+          {reports > 0 && (
+            <IconButton
+              icon={Flag}
+              tone="muted"
+              label={t('common.openReports')}
+              count={reports}
+              onPress={() => navigation.navigate('Moderation')}
+            />
+          )}
         </View>
       }
       right={
@@ -41,5 +53,5 @@ export function TabHeader({ title, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  logo: { paddingLeft: 8 },
+  left: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 8 },
 });

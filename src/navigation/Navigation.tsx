@@ -3,9 +3,10 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
+import { ChatListener } from '../components/chat/ChatListener';
 import { PALETTES } from '../libs/theme/palettes';
 import { useScheme, type Scheme } from '../libs/theme/theme';
 import { joinFacts } from '../libs/utils/format.utils';
@@ -26,17 +27,25 @@ export function Navigation() {
   const { t } = useTranslation();
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  const [isReady, setIsReady] = useState(false);
+
+  function begin() {
+    setIsReady(true);
+    void hideSplash();
+  }
+
   return (
     <NavigationContainer
       linking={LINKS}
       theme={theme}
-      onReady={hideSplash}
+      onReady={begin}
       documentTitle={{
         formatter: options => joinFacts(options?.title, t('common.appName')),
       }}
     >
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <RootStack />
+      {isReady && <ChatListener />}
     </NavigationContainer>
   );
 }

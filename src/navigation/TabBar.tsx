@@ -11,6 +11,7 @@ import ListingsChosen from '@material-design-icons/svg/sharp/grid_view.svg';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import type { SaleSearch } from '#domain/api/sales';
+import { useBadgeCounts } from '../libs/chat/useBadgeCounts';
 import { useNewCount } from '../libs/new-sales/useNewCount';
 import { useSalePins, useSaleSearch } from '../libs/search/useNearbySales';
 import { COLUMN_WIDTH } from '../libs/theme/measures';
@@ -28,6 +29,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const search = useSaleSearch();
+  const { messages } = useBadgeCounts();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -43,7 +45,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           if (name === 'Map' && search) {
             return <MapTab key={name} {...tab} search={search} />;
           }
-          return <TabButton key={name} {...tab} />;
+          const count = name === 'Inbox' ? messages : 0;
+          return <TabButton key={name} {...tab} count={count} />;
         })}
       </View>
     </View>

@@ -29,6 +29,9 @@ interface OpenedChange {
   opened: boolean;
 }
 
+const isCurrent = (note: Note) => serverNow() < note.until;
+const clearsMarker = (note: Note) => note.state !== 'undone';
+
 /**
  * What this person did on this device, by sale. It outranks the server's
  * flag, so no stale reply can bring a marker back.
@@ -39,7 +42,7 @@ export const openedNotes = defineStored<Notes>({
   scope: 'account',
   initial: {},
   adopt(guests, own) {
-    const cleared = keepNotes(guests, note => note.state !== 'undone');
+    const cleared = keepNotes(guests, clearsMarker);
     void tellServer({ saleIds: Object.keys(cleared), opened: true });
     return { ...own, ...cleared };
   },
@@ -57,12 +60,24 @@ const openedWrites = defineWrite<OpenedChange>({
       await dropUndoneNotes(saleIds);
     }
   },
-  onFailed: ({ saleIds }) => dropUndoneNotes(saleIds),
+  async onFailed({ saleIds, opened }, failure) {
+    // A sale is new for longer than the outbox keeps a write.
+    if (failure.code === 'expired') {
+      const standing = keepNotes(
+        openedNotes.get(),
+        note => isCurrent(note) && clearsMarker(note) === opened,
+      );
+      await tellServer({
+        saleIds: saleIds.filter(id => id in standing),
+        opened,
+      });
+    }
+  },
 });
 
 export function isOpened(sale: Openable, notes = openedNotes.get()): boolean {
   const note = notes[sale.id];
-  return note ? note.state !== 'undone' : sale.opened;
+  return note ? clearsMarker(note) : sale.opened;
 }
 
 export async function markOpened(sale: Published): Promise<void> {
@@ -97,8 +112,6 @@ async function takeNote(
   sales: Published[],
   state: Note['state'],
 ): Promise<void> {
-  const now = serverNow();
-  const isCurrent = (note: Note) => now < note.until;
   const taken = keepNotes(
     Object.fromEntries(
       sales.map(({ id, createdAt }) => [
@@ -127,7 +140,7 @@ async function tellServer({ saleIds, opened }: OpenedChange): Promise<void> {
 function dropUndoneNotes(saleIds: string[]): Promise<void> {
   const settled = new Set(saleIds);
   return openedNotes.update(notes =>
-    keepNotes(notes, (note, id) => note.state !== 'undone' || !settled.has(id)),
+    keepNotes(notes, (note, id) => clearsMarker(note) || !settled.has(id)),
   );
 }
 

@@ -1,0 +1,130 @@
+import MyLocation from '@material-design-icons/svg/filled/my_location.svg';
+import Search from '@material-design-icons/svg/filled/search.svg';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SaleSearch } from '#domain/api/sales';
+import { centreOf } from '#domain/bounds';
+import { metresBetween, type Point } from '#domain/geo';
+import type { SalePin } from '#domain/sale';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { MapCanvas } from '../../components/map/MapCanvas';
+import { MapMarker } from '../../components/map/MapMarker';
+import { VIEWER_FACE } from '../../components/map/marker-faces';
+import { useOnline } from '../../libs/hooks/useOnline';
+import { useViewerPoint } from '../../libs/search/useSearchCentre';
+import {
+  areaSearched,
+  lookAround,
+  searchAround,
+} from '../../libs/search/whereabouts';
+import { themedStyles } from '../../libs/theme/theme';
+import type { Viewport } from '../../types/map.types';
+import { clusterPins, type Spot } from './clusters';
+import { SpotMarker } from './SpotMarker';
+import { SpotSheet } from './SpotSheet';
+import type { Camera } from './useCamera';
+
+/** How far the map must be panned, as a share of its width, to offer a search. */
+const PAN_SHARE = 0.2;
+
+interface Props {
+  pins: SalePin[];
+  search: SaleSearch;
+  camera: Camera;
+  covered: { top: number; bottom: number };
+  /** Controls that float over the top edge. */
+  children: ReactNode;
+}
+
+function isPannedFrom(point: Point, { centre, bounds }: Viewport): boolean {
+  const width = metresBetween(
+    { ...centre, lng: bounds.west },
+    { ...centre, lng: bounds.east },
+  );
+  return metresBetween(point, centre) > width * PAN_SHARE;
+}
+
+export function SalesMap({ pins, search, camera, covered, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const viewerPoint = useViewerPoint();
+  const isOnline = useOnline();
+  const [viewport, setViewport] = useState<Viewport>();
+  const [listedSpot, setListedSpot] = useState<Spot>();
+
+  const findSpots = useMemo(() => clusterPins(pins), [pins]);
+  const spots = useMemo(
+    () => (viewport ? findSpots(viewport) : []),
+    [findSpots, viewport],
+  );
+  const blurAreas = useMemo(
+    () =>
+      spots.filter(
+        spot => spot.pins.length === 1 && spot.pins[0]?.addressBlurred,
+      ),
+    [spots],
+  );
+
+  const openCluster = (spot: Spot) =>
+    spot.splits ? camera.zoomInto(spot.pins) : setListedSpot(spot);
+
+  function recentre() {
+    if (areaSearched.get()) {
+      areaSearched.set(null);
+    } else {
+      camera.showOverview();
+    }
+    void lookAround();
+  }
+
+  const offersSearch =
+    isOnline &&
+    viewport &&
+    isPannedFrom(search, viewport) &&
+    isPannedFrom(centreOf(camera.focus), viewport);
+
+  return (
+    <View style={styles.map}>
+      <View style={styles.controls}>
+        {children}
+        {offersSearch && (
+          <Chip
+            floating
+            icon={Search}
+            label={t('map.searchHere')}
+            onPress={() => searchAround(viewport.centre)}
+          />
+        )}
+      </View>
+      <MapCanvas
+        label={t('map.label')}
+        focus={camera.focus}
+        covered={covered}
+        blurAreas={blurAreas}
+        onSettled={setViewport}
+      >
+        {viewerPoint && <MapMarker point={viewerPoint} face={VIEWER_FACE} />}
+        {spots.map(spot => (
+          <SpotMarker key={spot.key} spot={spot} onClusterPress={openCluster} />
+        ))}
+      </MapCanvas>
+      <IconButton
+        variant="floating"
+        icon={MyLocation}
+        size={20}
+        label={t('map.recentre')}
+        onPress={recentre}
+        style={[styles.recentre, { bottom: covered.bottom }]}
+      />
+      <SpotSheet spot={listedSpot} onClose={() => setListedSpot(undefined)} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  map: { flex: 1, zIndex: 0, backgroundColor: palette.card },
+  controls: { zIndex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  recentre: { position: 'absolute', right: 12, marginBottom: 24 },
+}));

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import type { SaleSearch } from '#domain/api/sales';
+import {
+  boundsAround,
+  boundsOf,
+  growBounds,
+  type Bounds,
+} from '#domain/bounds';
+import { metresBetween, type Point } from '#domain/geo';
+import { BLUR_METRES } from '#domain/limits';
+import { publicPointOf } from '#domain/sale-state';
+import { METRES_PER_KM } from '#domain/units';
+import { useSaleCards } from '../../libs/search/useNearbySales';
+import { areaSearched } from '../../libs/search/whereabouts';
+
+/** The map opens on this many of the nearest sales. */
+const SALES_IN_FIRST_VIEW = 12;
+const MARGIN_SHARE = 0.12;
+const CLOSE_MARGIN_M = 40;
+
+function framing(
+  points: Point[],
+  leastMarginM: number = BLUR_METRES.circleRadius,
+): Bounds {
+  const bounds = boundsOf(points);
+  const diagonal = metresBetween(
+    { lat: bounds.south, lng: bounds.west },
+    { lat: bounds.north, lng: bounds.east },
+  );
+  return growBounds(bounds, Math.max(diagonal * MARGIN_SHARE, leastMarginM));
+}
+
+/**
+ * Where the map looks. It frames a search once, when its first results are in;
+ * later changes to them never move it.
+ */
+export function useCamera(search: SaleSearch) {
+  const { lat, lng, radius } = search;
+  const { data: cards, isPlaceholderData } = useSaleCards(search);
+
+  function overview(): Bounds {
+    return cards?.length
+      ? framing([
+          search,
+          ...cards.slice(0, SALES_IN_FIRST_VIEW).map(publicPointOf),
+        ])
+      : boundsAround(search, radius * METRES_PER_KM);
+  }
+
+  const [focus, setFocus] = useState(overview);
+  const [framed, setFramed] = useState<SaleSearch>();
+  const hasMoved = lat !== framed?.lat || lng !== framed.lng;
+  if ((hasMoved || radius !== framed.radius) && cards && !isPlaceholderData) {
+    setFramed(search);
+    // After "Search this area" the viewer is already looking where they want.
+    if (!(framed && hasMoved && areaSearched.get())) {
+      setFocus(overview());
+    }
+  }
+
+  return {
+    focus,
+    show: (points: Point[]) => setFocus(framing(points)),
+    zoomInto: (points: Point[]) => setFocus(framing(points, CLOSE_MARGIN_M)),
+    showOverview: () => setFocus(overview()),
+  };
+}
+
+export type Camera = ReturnType<typeof useCamera>;
