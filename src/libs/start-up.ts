@@ -28,12 +28,8 @@ import {
   saveCacheAsItChanges,
 } from './queries/kept-cache';
 import { queryClient, READS } from './queries/query-client';
-import { refreshUser } from './session/account';
-import {
-  endSession,
-  followKeptSession,
-  restoreSession,
-} from './session/session';
+import { loseSession, refreshUser } from './session/account';
+import { followKeptSession, restoreSession } from './session/session';
 
 /** Keeps a call that always fails at once from being retried in a tight loop. */
 const RECHECK_DELAY_MS = SECOND_MS;
@@ -62,7 +58,7 @@ export function keepInStep(): () => void {
     onSocketReady(syncReminders),
     onFrame('resync', () => queryClient.invalidateQueries({ queryKey: READS })),
     onFrame('account:changed', refreshUser),
-    onTokenRejected(endSession),
+    onTokenRejected(loseSession),
     watchOtherTabs(followKeptSession),
     disconnectSocket,
   ];
@@ -110,7 +106,7 @@ function followFailures() {
       onlineManager.setOnline(false);
       setTimeout(recheckConnection, RECHECK_DELAY_MS);
     } else if (error.code === 'unauthenticated') {
-      void endSession();
+      void loseSession();
     } else if (error.code === 'suspended') {
       void refreshUser();
     }

@@ -1,4 +1,5 @@
 import { inTransaction, type Context } from '../../platform/context';
+import { discardPhotosOf } from '../media/photo-uses';
 import { leaveThreads } from '../messaging/threads.service';
 import { deleteSalesOf } from '../sales/sales.service';
 import { endSessionsOf } from './sessions';
@@ -10,6 +11,7 @@ export function deleteAccount(context: Context, userId: string) {
     await lockUser(transaction.db, userId);
     await leaveThreads(transaction, userId);
     await deleteSalesOf(transaction, userId);
+    await discardPhotosOf(transaction, userId);
     await endSessionsOf(transaction, userId);
     await removeUser(transaction.db, userId);
   });

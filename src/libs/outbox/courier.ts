@@ -112,9 +112,10 @@ export function createCourier<Payload>(
     return round;
   }
 
+  // Offline, a round ends and the next flush starts another. A paused mutation
+  // would keep every query waiting on reconnect until it had finished.
   const retries = new MutationObserver(queryClient, {
     mutationFn: makeRound,
-    networkMode: 'online',
     retry: true,
   });
 

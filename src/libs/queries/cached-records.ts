@@ -1,4 +1,4 @@
-import type { Query } from '@tanstack/react-query';
+import { replaceEqualDeep, type Query } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { ApiError } from '../../services/api-error';
 import { queryClient, READS } from './query-client';
@@ -73,7 +73,9 @@ export function patchCached<Shape extends { id: string }>(
   changes: Partial<Shape>,
 ): void {
   const ids = new Set<unknown>([idOrIds].flat());
-  rewriteCache(node => (ids.has(node.id) ? { ...node, ...changes } : node));
+  rewriteCache(node =>
+    ids.has(node.id) ? replaceEqualDeep(node, { ...node, ...changes }) : node,
+  );
 }
 
 /** Takes a record out of every cached list. */

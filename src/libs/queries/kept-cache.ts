@@ -1,12 +1,13 @@
 import type { Query, QueryKey } from '@tanstack/react-query';
 import { systemApi } from '#domain/api/system';
 import { SECOND_MS } from '#domain/units';
+import { reportFault } from '../../services/crash-reports.service';
 import { settings } from '../../services/settings.service';
 import { defineStored } from '../storage/stored-value';
 import { queryClient, READS } from './query-client';
 
-/** Android cannot read back a value of more than about 2 MB. */
-export const MAX_CACHE_CHARACTERS = 1_000_000;
+/** Android cannot read back a value of more than 2 MB: 3 bytes each at most. */
+export const MAX_CACHE_CHARACTERS = 650_000;
 const SAVE_DELAY_MS = SECOND_MS;
 
 interface KeptReply {
@@ -52,7 +53,7 @@ function mostUsefulFirst(queries: Query[]): Query[] {
 }
 
 /** Stores what fits, and frees the memory of the rest unless it is on screen. */
-export function saveCache(): Promise<void> {
+export async function saveCache(): Promise<void> {
   const cache = queryClient.getQueryCache();
   const answered = cache.findAll({
     queryKey: READS,
@@ -70,7 +71,18 @@ export function saveCache(): Promise<void> {
       cache.remove(query);
     }
   }
-  return kept.set(replies);
+  if (!isAlreadyKept(replies)) {
+    await kept.set(replies).catch(reportFault);
+  }
+}
+
+/** A refresh that changes nothing gives the very same object. */
+function isAlreadyKept(replies: KeptReply[]): boolean {
+  const before = new Set(kept.get().map(reply => reply.data));
+  return (
+    replies.length === before.size &&
+    replies.every(reply => before.has(reply.data))
+  );
 }
 
 export function restoreCache(): void {

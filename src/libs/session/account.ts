@@ -3,6 +3,8 @@ import type { ProfileChanges } from '#domain/user';
 import { ApiError } from '../../services/api-error';
 import { callApi } from '../../services/api.service';
 import { push } from '../../services/push.service';
+import { showToast } from '../feedback/toast';
+import { t } from '../i18n/i18n';
 import { eraseAccountFolder } from '../storage/account-folder';
 import { currentUser, endSession, updateSessionUser } from './session';
 
@@ -29,8 +31,30 @@ export async function changeProfile(changes: ProfileChanges): Promise<void> {
   updateSessionUser(await callApi(accountsApi.changeMe, { body: changes }));
 }
 
-export async function signOut(): Promise<void> {
+export async function signOut(userId: string): Promise<void> {
   // Offline, the server's record lapses by itself, and its token is gone.
   callApi(accountsApi.signOut, {}).catch(() => {});
-  await Promise.all([eraseAccountFolder(), endSession(), push.cancelAll()]);
+  await leaveNoTraceOf(userId);
+}
+
+export async function deleteAccount(userId: string): Promise<void> {
+  await callApi(accountsApi.deleteMe, {});
+  await leaveNoTraceOf(userId);
+}
+
+/** For when the server no longer accepts the token. */
+export async function loseSession(): Promise<void> {
+  if (currentUser()) {
+    showToast(t('account.signIn.ended'));
+    await endSession();
+  }
+}
+
+/** Takes the id, because the closing socket may have ended the session already. */
+async function leaveNoTraceOf(userId: string) {
+  await Promise.all([
+    eraseAccountFolder(userId),
+    endSession(),
+    push.cancelAll(),
+  ]);
 }

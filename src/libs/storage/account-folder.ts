@@ -41,8 +41,11 @@ export function hasUnsentWork(): boolean {
   return belongings.some(belonging => belonging.isUnsent());
 }
 
-export async function eraseAccountFolder(): Promise<void> {
+export async function eraseAccountFolder(userId: string): Promise<void> {
+  const wasOpen = accountFolder();
+  openAccountFolder(userId);
   const cleanUps = belongings.map(belonging => belonging.cleanUp());
   const removals = storedKeys(accountFolder()).map(removeStored);
+  folder.set(wasOpen);
   await Promise.all([...cleanUps, ...removals]);
 }
