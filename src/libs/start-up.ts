@@ -17,10 +17,9 @@ import {
 import { loadStorage } from '../services/storage.service';
 import { correctClock, restoreClock, saveClock } from './clock/server-clock';
 import { isOnline } from './hooks/useOnline';
+import './kept-by-features';
 import { flushOutbox } from './outbox/outbox';
 import { syncReminders } from './posting/reminders';
-import './chat/messages';
-import './posting/sale-posts';
 import { forgetWithdrawnRecords } from './queries/cached-records';
 import {
   restoreCache,

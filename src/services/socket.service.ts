@@ -27,6 +27,7 @@ const watches = new Map<string, ClientFrame>();
 let session: { token: string | undefined } | undefined;
 let socket: WebSocket | undefined;
 let isReady = false;
+let isAwaitingPong = false;
 let failuresInARow = 0;
 /** Whichever is due next: a ping, giving up on an answer, or a new try. */
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -59,7 +60,7 @@ export function disconnectSocket(): void {
 
 /** Checks now, since a socket dies unnoticed in the background or offline. */
 export function wakeSocket(): void {
-  if (isReady) {
+  if (isReady && !isAwaitingPong) {
     ping();
   } else if (session && !socket) {
     open();
@@ -129,7 +130,7 @@ function open() {
 function becomeReady() {
   isReady = true;
   failuresInARow = 0;
-  schedule(ping, PING_AFTER_MS);
+  pingLater();
   watches.forEach(transmit);
   openings.tell();
 }
@@ -138,7 +139,7 @@ function hear(frame: ServerFrame) {
   if (frame.type === 'ready') {
     becomeReady();
   } else if (frame.type === 'pong') {
-    schedule(ping, PING_AFTER_MS);
+    pingLater();
   }
   frames.tell(frame);
 }
@@ -147,7 +148,13 @@ function transmit(frame: ClientFrame) {
   socket?.send(JSON.stringify(frame));
 }
 
+function pingLater() {
+  isAwaitingPong = false;
+  schedule(ping, PING_AFTER_MS);
+}
+
 function ping() {
+  isAwaitingPong = true;
   transmit({ type: 'ping' });
   schedule(retryLater, ANSWER_TIMEOUT_MS);
 }

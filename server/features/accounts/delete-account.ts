@@ -1,4 +1,5 @@
 import { inTransaction, type Context } from '../../platform/context';
+import { deleteItemsOf } from '../items/items.service';
 import { discardPhotosOf } from '../media/photo-uses';
 import { leaveThreads } from '../messaging/threads.service';
 import { deleteSalesOf } from '../sales/sales.service';
@@ -10,6 +11,7 @@ export function deleteAccount(context: Context, userId: string) {
   return inTransaction(context, async transaction => {
     await lockUser(transaction.db, userId);
     await leaveThreads(transaction, userId);
+    await deleteItemsOf(transaction, userId);
     await deleteSalesOf(transaction, userId);
     await discardPhotosOf(transaction, userId);
     await endSessionsOf(transaction, userId);
