@@ -7,14 +7,14 @@ import {
 import { parseSettings, type Settings } from '../platform/settings';
 
 /** Opens the database for one command and closes it afterwards. */
-export async function withContext(
-  work: (context: Context) => Promise<void>,
+export async function withContext<Result>(
+  work: (context: Context) => Promise<Result>,
   settings: Settings = parseSettings(process.env),
   options?: ContextOptions,
 ) {
   const context = await openContext(settings, options);
   try {
-    await work(context);
+    return await work(context);
   } finally {
     await closeContext(context);
   }
