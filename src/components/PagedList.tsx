@@ -1,12 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { SPACE } from '../libs/theme/measures';
 import { LoadingState } from './LoadingState';
 import { QueryView } from './QueryView';
 
 type ViewProps<Row> = ComponentProps<typeof QueryView<Row[]>>;
+type Columns<Row> = Pick<FlatListProps<Row>, 'numColumns' | 'columnWrapperStyle'>;
 
-interface Props<Row> extends Pick<ViewProps<Row>, 'empty'> {
+interface Props<Row> extends Pick<ViewProps<Row>, 'empty'>, Columns<Row> {
   /** What `usePagedQuery` gives. */
   query: ViewProps<Row>['query'] & {
     loadMore: () => unknown;
@@ -22,11 +23,15 @@ export function PagedList<Row extends { id: string }>({
   empty,
   renderRow,
   gap,
+  ...columns
 }: Props<Row>) {
   return (
     <QueryView query={query} empty={empty}>
       {rows => (
         <FlatList
+          {...columns}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
           data={rows}
           renderItem={({ item }) => renderRow(item)}
           onEndReached={query.loadMore}

@@ -2,6 +2,7 @@ import type { savedApi } from '#domain/api/saved';
 import { toItemPage } from '../items/item.view';
 import type { Routes } from '../route';
 import { toSaleCards } from '../sales/sale.view';
+import { planSavedRoute } from './route-plan.service';
 import {
   addFavorite,
   markVisited,
@@ -28,6 +29,9 @@ export const savedRoutes: Routes<typeof savedApi> = {
 
   removeFavorite: ({ context, viewer, query }) =>
     removeFavorite(context, viewer, query),
+
+  planRoute: ({ context, viewer, query }) =>
+    planSavedRoute(context, viewer, query),
 
   markVisited: ({ context, viewer, body }) =>
     markVisited(context, viewer, body.saleId),

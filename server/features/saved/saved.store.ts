@@ -36,6 +36,18 @@ export function latestSavedFirst<Type extends FavoriteType>(
   });
 }
 
+export function findSalesToVisit(
+  db: Knex,
+  viewer: Member,
+  now: number,
+): Promise<SaleRow[]> {
+  const visited = db('visits').select('saleId').where({ userId: viewer.id });
+  return findSaved(db, viewer, 'sale')
+    .where('sales.status', 'active')
+    .where('sales.endsAt', '>', now)
+    .whereNotIn('sales.id', visited);
+}
+
 export async function findSavedItemIds(
   db: Knex,
   viewer: Viewer,

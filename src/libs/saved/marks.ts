@@ -8,7 +8,7 @@ import { callApi } from '../../services/api.service';
 import { showToast } from '../feedback/toast';
 import { t } from '../i18n/i18n';
 import { defineWrite, type Writes } from '../outbox/outbox';
-import { pagedQuery } from '../queries/api-queries';
+import { pagedQuery, refreshCalls } from '../queries/api-queries';
 import { patchCached } from '../queries/cached-records';
 import { queryClient } from '../queries/query-client';
 
@@ -69,6 +69,7 @@ export const visits = defineMarks('visit', async ({ target, isOn }) => {
     ? callApi(savedApi.markVisited, { body: visit })
     : callApi(savedApi.unmarkVisited, { query: visit }));
   patchCached<SaleCard>(target.id, { visited: isOn });
+  void refreshCalls(savedApi.planRoute);
 });
 
 export const follows = defineMarks<Seller>('follow', async mark => {

@@ -8,6 +8,7 @@ import { FormLayout } from '../../components/FormLayout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { itemPosts } from '../../libs/items/item-posts';
 import { salePosts } from '../../libs/posting/sale-posts';
 import { useUser } from '../../libs/session/session';
 import type { TabProps } from '../../types/navigation.types';
@@ -24,6 +25,12 @@ export function PostScreen({ navigation }: TabProps<'Post'>) {
           posts={salePosts}
           onOpen={(draftId, saleId) =>
             navigation.navigate('SaleForm', saleId ? { saleId } : { draftId })
+          }
+        />
+        <DraftList
+          posts={itemPosts}
+          onOpen={(draftId, itemId) =>
+            navigation.navigate('ItemForm', itemId ? { itemId } : { draftId })
           }
         />
         <AppText role="heading" aria-level={2} variant="title">
