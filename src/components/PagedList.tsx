@@ -5,7 +5,10 @@ import { LoadingState } from './LoadingState';
 import { QueryView } from './QueryView';
 
 type ViewProps<Row> = ComponentProps<typeof QueryView<Row[]>>;
-type Columns<Row> = Pick<FlatListProps<Row>, 'numColumns' | 'columnWrapperStyle'>;
+type Columns<Row> = Pick<
+  FlatListProps<Row>,
+  'numColumns' | 'columnWrapperStyle'
+>;
 
 interface Props<Row> extends Pick<ViewProps<Row>, 'empty'>, Columns<Row> {
   /** What `usePagedQuery` gives. */

@@ -59,7 +59,9 @@ export const Results = memo(function ResultsView({ centre, words }: Props) {
       />
     );
   }
-  const isFiltered = Boolean(query.category ?? query.minPrice ?? query.maxPrice);
+  const isFiltered = Boolean(
+    query.category ?? query.minPrice ?? query.maxPrice,
+  );
   return (
     <ItemGrid
       wide

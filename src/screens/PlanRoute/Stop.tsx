@@ -32,7 +32,11 @@ export function Stop({ stop, number }: { stop: RouteStop; number: number }) {
         </AppText>
       </View>
       {isClosed && (
-        <Banner kind="notice" icon={Warning} message={t('market.route.closed')} />
+        <Banner
+          kind="notice"
+          icon={Warning}
+          message={t('market.route.closed')}
+        />
       )}
       <SaleRow sale={sale} trailing={false} />
       {number === 1 && <NextStopActions {...stop} />}

@@ -9,7 +9,12 @@ export const market = {
   notSynced: 'That change wasn’t saved. {{message}}',
   tabs: { sales: 'Sales', items: 'Items', following: 'Following' },
   status: { sold: 'Sold', hidden: 'Hidden' },
-  conditions: { new: 'Brand new', like_new: 'Like new', good: 'Good', fair: 'Fair' },
+  conditions: {
+    new: 'Brand new',
+    like_new: 'Like new',
+    good: 'Good',
+    fair: 'Fair',
+  },
   listings: {
     search: 'Search items',
     clearSearch: 'Clear search',
@@ -42,7 +47,8 @@ export const market = {
     delete: {
       action: 'Delete item',
       question: 'Delete this item?',
-      warning: 'It disappears for everyone, with its photos. This cannot be undone.',
+      warning:
+        'It disappears for everyone, with its photos. This cannot be undone.',
       confirm: 'Delete for good',
       done: 'Your item is deleted.',
     },
@@ -65,13 +71,21 @@ export const market = {
     keptPlaceHint: 'Leave it empty to keep the item where it is.',
     located: 'Using your location',
     changePlace: 'Change',
-    givesAddress: 'This gives away your address. Take it out, and tell buyers in a chat.',
-    needed: { category: 'A category is needed.', condition: 'The condition is needed.', place: 'Enter a whole postal code, or use your location.' },
+    givesAddress:
+      'This gives away your address. Take it out, and tell buyers in a chat.',
+    needed: {
+      category: 'A category is needed.',
+      condition: 'The condition is needed.',
+      place: 'Enter a whole postal code, or use your location.',
+    },
     reasons: {
       price: { missing: 'Add a price', wrong: 'Check the price' },
       category: 'Choose a category',
       condition: 'Choose the condition',
-      pickupNotes: { missing: 'Check the pickup details', wrong: 'Shorten the pickup details' },
+      pickupNotes: {
+        missing: 'Check the pickup details',
+        wrong: 'Shorten the pickup details',
+      },
       address: 'Take your address out of the listing',
     },
   },
@@ -91,8 +105,10 @@ export const market = {
     title: 'Plan route',
     day: 'Day',
     pace: 'The nearest open sale comes next, with {{minutes}} minutes at each.',
-    straightLines: 'There is no road data for this route, so its times are estimated from straight lines.',
-    someStraightLines: 'There is no road data for part of this route, so those times are estimated from straight lines.',
+    straightLines:
+      'There is no road data for this route, so its times are estimated from straight lines.',
+    someStraightLines:
+      'There is no road data for part of this route, so those times are estimated from straight lines.',
     straightLine: '{{distance}} in a straight line',
     arrive: '{{number}}. Arrive at {{time}}',
     closed: 'It will be closed by then.',
