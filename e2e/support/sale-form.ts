@@ -51,5 +51,13 @@ export function saleForm(page) {
     await expectPublished();
   }
 
-  return { button, field, addPhotos, typeAddress, fillIn, publish, expectPublished };
+  return {
+    button,
+    field,
+    addPhotos,
+    typeAddress,
+    fillIn,
+    publish,
+    expectPublished,
+  };
 }

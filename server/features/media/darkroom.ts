@@ -1,39 +1,51 @@
-import { PHOTO_SIZES, photoSizeSchema, type PhotoSize } from '#domain/photo';
+import { PHOTO_SIZES, type PhotoSize } from '#domain/photo';
 import { MEGABYTE, SECOND_MS } from '#domain/units';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { perServer } from '../../platform/context';
 import { TooManyRequests } from '../../platform/errors';
-import { fitWithin, inspectUpload, type Bitmap } from './decoding';
+import {
+  fitWithin,
+  inspectUpload,
+  refuseAsDamaged,
+  type Negative,
+} from './decoding';
 
-/** sharp shares libuv's four threads with file reads, which must not wait. */
-const PHOTOS_AT_ONCE = 2;
 const MAX_BYTES_IN_HAND = 128 * MEGABYTE;
 const RETRY_AFTER_MS = 5 * SECOND_MS;
 const JPEG_QUALITY = 80;
 const PLACEHOLDER_SOURCE_PX = 32;
 
-// No picture is read twice, so a cache would only hold memory.
+/** sharp shares libuv's four threads with file reads, which get to keep one. */
+const onThread = pLimit(3);
+const twoAtATime = pLimit(2);
+const oneAtATime = pLimit(1);
+let bytesInHand = 0;
+
+// No picture is uploaded twice, so a cache would only hold memory.
 sharp.cache(false);
 
 export interface Print {
   size: PhotoSize;
   bytes: Buffer;
+  width: number;
+  height: number;
 }
 
-const shrink = ({ data, info }: Bitmap, longEdge: number) =>
-  sharp(data, { raw: info }).resize(fitWithin(longEdge));
-
-async function print(bitmap: Bitmap, size: PhotoSize): Promise<Print> {
-  const bytes = await shrink(bitmap, PHOTO_SIZES[size])
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer();
-  return { size, bytes };
+/** sharp writes no metadata unless it is asked to. */
+async function print(negative: Negative, size: PhotoSize): Promise<Print> {
+  const { data, info } = await onThread(() =>
+    negative()
+      .resize(fitWithin(PHOTO_SIZES[size]))
+      .jpeg({ quality: JPEG_QUALITY })
+      .toBuffer({ resolveWithObject: true }),
+  ).catch(refuseAsDamaged);
+  return { size, bytes: data, width: info.width, height: info.height };
 }
 
-async function placeholderOf(bitmap: Bitmap): Promise<string> {
-  const { data, info } = await shrink(bitmap, PLACEHOLDER_SOURCE_PX)
+async function placeholderOf({ bytes }: Print): Promise<string> {
+  const { data, info } = await sharp(bytes)
+    .resize(fitWithin(PLACEHOLDER_SOURCE_PX))
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -41,35 +53,29 @@ async function placeholderOf(bitmap: Bitmap): Promise<string> {
   return Buffer.from(hash).toString('base64');
 }
 
-/** Prints are made from bare pixels, so no metadata can reach them. */
-async function printEverySize(bitmap: Bitmap) {
-  const [placeholder, ...prints] = await Promise.all([
-    placeholderOf(bitmap),
-    ...photoSizeSchema.options.map(size => print(bitmap, size)),
+async function printEverySize(negative: Negative) {
+  const thumbnailing = print(negative, 'thumb');
+  const [full, card, thumb, placeholder] = await Promise.all([
+    print(negative, 'full'),
+    print(negative, 'card'),
+    thumbnailing,
+    thumbnailing.then(placeholderOf),
   ]);
-  const { width, height } = bitmap.info;
-  return { width, height, placeholder, prints };
+  const { width, height } = full;
+  return { width, height, placeholder, prints: [full, card, thumb] };
 }
 
-/** Turns uploads into the stored sizes, within bounds on threads and memory. */
-export const darkroomOf = perServer(() => {
-  const inTurn = pLimit(PHOTOS_AT_ONCE);
-  const alone = pLimit(1);
-  let bytesInHand = 0;
-
-  async function develop(upload: Buffer) {
-    if (bytesInHand + upload.length > MAX_BYTES_IN_HAND) {
-      throw new TooManyRequests(RETRY_AFTER_MS);
-    }
-    bytesInHand += upload.length;
-    try {
-      const { isHeavy, decode } = await inspectUpload(upload);
-      const work = () => inTurn(async () => printEverySize(await decode()));
-      return await (isHeavy ? alone(work) : work());
-    } finally {
-      bytesInHand -= upload.length;
-    }
+/** Makes the stored sizes, within the process's bounds on threads and memory. */
+export async function develop(upload: Buffer) {
+  if (bytesInHand + upload.length > MAX_BYTES_IN_HAND) {
+    throw new TooManyRequests(RETRY_AFTER_MS);
   }
-
-  return { develop };
-});
+  bytesInHand += upload.length;
+  try {
+    const { isHeavy, open } = await inspectUpload(upload);
+    const work = () => twoAtATime(() => onThread(open).then(printEverySize));
+    return await (isHeavy ? oneAtATime(work) : work());
+  } finally {
+    bytesInHand -= upload.length;
+  }
+}

@@ -2,12 +2,14 @@ import { PHOTOS } from '#domain/limits';
 import { SECOND_MS } from '#domain/units';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import sharp, { type Raw, type ResizeOptions, type Sharp } from 'sharp';
+import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { Refusal } from '../../platform/errors';
 
 /** JPEG, PNG, WebP and HEIF. No other parser, such as SVG's, sees an upload. */
 const SIGNATURE = /^(\xFF\xD8\xFF|\x89PNG|RIFF.{4}WEBP|.{4}ftyp)/s;
 const SIGNATURE_BYTES = 12;
+const BOX_LENGTH_BYTES = 4;
+const LONG_BOX_HEADER_BYTES = 16;
 
 const MEGAPIXEL = 1_000_000;
 /** Only a baseline JPEG is shrunk as it is read. The rest may unpack whole. */
@@ -15,11 +17,8 @@ const MAX_UNPACKED_PIXELS = 65 * MEGAPIXEL;
 const HEAVY_PIXELS = 13 * MEGAPIXEL;
 const TIMEOUT_SECONDS = 60;
 
-/** Upright, opaque sRGB pixels, at most the full size. */
-export interface Bitmap {
-  data: Buffer;
-  info: Raw;
-}
+/** Starts a pipeline on the picture: upright, opaque and cheap to read. */
+export type Negative = () => Sharp;
 
 export const fitWithin = (longEdge: number): ResizeOptions => ({
   width: longEdge,
@@ -31,7 +30,7 @@ export const fitWithin = (longEdge: number): ResizeOptions => ({
 const refuse = (status: number, code: string, message: string) =>
   new Refusal(status, code, message, { photo: message });
 
-function refuseAsDamaged(): never {
+export function refuseAsDamaged(): never {
   throw refuse(400, 'invalid', 'This photo is damaged or cut short.');
 }
 
@@ -41,36 +40,56 @@ export async function inspectUpload(upload: Buffer) {
     throw refuse(400, 'invalid', 'Use a JPEG, PNG, WebP or HEIC photo.');
   }
   // Cameras write harmless oddities that count as warnings.
-  const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
-  const header = await image.metadata().catch(refuseAsDamaged);
+  const read = () =>
+    sharp(upload, { limitInputPixels: false, failOn: 'error' });
+  const { width, height, format, isProgressive, compression } = await read()
+    .metadata()
+    .catch(refuseAsDamaged);
 
-  const pixels = header.width * header.height;
-  const isStreamed = header.format === 'jpeg' && !header.isProgressive;
+  const isStreamed = format === 'jpeg' && !isProgressive;
   const maxPixels = isStreamed ? PHOTOS.maxPixels : MAX_UNPACKED_PIXELS;
-  if (pixels > maxPixels) {
+  if (width * height > maxPixels) {
     const limit = `${maxPixels / MEGAPIXEL} megapixels`;
     throw refuse(413, 'too_large', `This photo has more than ${limit}.`);
   }
 
-  const isHeic = header.compression === 'hevc';
-  return {
-    isHeavy: isHeic || pixels > HEAVY_PIXELS,
-    decode: async () => toBitmap(isHeic ? await unpackHeic(upload) : image),
-  };
+  const isHeic = compression === 'hevc';
+  async function open(): Promise<Negative> {
+    if (isStreamed && Math.max(width, height) <= PHOTOS.longEdgePx) {
+      return () => straighten(read());
+    }
+    return shrinkOnce(isHeic ? await unpackHeic(upload) : read());
+  }
+
+  return { isHeavy: isHeic || width * height > HEAVY_PIXELS, open };
 }
 
-async function toBitmap(image: Sharp): Promise<Bitmap> {
-  const { data, info } = await image
-    .autoOrient()
-    .flatten({ background: 'white' })
+const straighten = (image: Sharp) =>
+  image.autoOrient().flatten({ background: 'white' }).toColourspace('srgb');
+
+async function shrinkOnce(image: Sharp): Promise<Negative> {
+  const { data, info } = await straighten(image)
     .resize(fitWithin(PHOTOS.longEdgePx))
-    .toColourspace('srgb')
     .timeout({ seconds: TIMEOUT_SECONDS })
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(refuseAsDamaged);
   const { width, height, channels } = info;
-  return { data, info: { width, height, channels } };
+  return () => sharp(data, { raw: { width, height, channels } });
+}
+
+/** The HEIC decoder paints missing data green, so the length is checked here. */
+function endsInsideItsData(heic: Buffer): boolean {
+  const box = heic.indexOf('mdat') - BOX_LENGTH_BYTES;
+  if (box < 0 || box + LONG_BOX_HEADER_BYTES > heic.length) {
+    return true;
+  }
+  const length = heic.readUInt32BE(box);
+  const isLong = length === 1;
+  return (
+    box + (isLong ? Number(heic.readBigUInt64BE(box + 8)) : length) >
+    heic.length
+  );
 }
 
 /**
@@ -78,6 +97,9 @@ async function toBitmap(image: Sharp): Promise<Bitmap> {
  * memory back, so each photo gets a thread of its own.
  */
 async function unpackHeic(upload: Buffer): Promise<Sharp> {
+  if (endsInsideItsData(upload)) {
+    refuseAsDamaged();
+  }
   const worker = new Worker(new URL('./heic-worker.js', import.meta.url), {
     workerData: { upload, maxPixels: MAX_UNPACKED_PIXELS },
     // The decoder prints its complaints, which do not belong in the log.

@@ -7,7 +7,7 @@ import { notFound } from '../../platform/errors';
 import { photoStorageOf } from '../../platform/photo-storage/open';
 import type { PhotoFile } from '../../platform/photo-storage/photo-storage';
 import { spendQuota, type Quota } from '../../platform/quota';
-import { darkroomOf, type Print } from './darkroom';
+import { develop, type Print } from './darkroom';
 import {
   condemnPhoto,
   condemnUnused,
@@ -34,7 +34,7 @@ export async function storePhoto(
   upload: Buffer,
 ): Promise<PhotoDetails> {
   await spendQuota(context, UPLOADS, ownerId);
-  const { prints, ...details } = await darkroomOf(context).develop(upload);
+  const { prints, ...details } = await develop(upload);
   const id = randomBytes(ID_BYTES).toString('hex');
   const now = context.clock.now();
 

@@ -21,18 +21,15 @@ export const findStandings = hotQuery<PhotoStanding>(
     db('photos')
       .join('users', 'users.id', 'photos.ownerId')
       .leftJoin('photoUses', 'photoUses.photoId', 'photos.id')
-      .leftJoin('sales', holds('sale'))
+      .leftJoin('sales', 'sales.id', 'holderId')
+      .leftJoin('messages', 'messages.id', 'holderId')
       .where('photos.id', slot)
       .select('wasUsed', 'holderId', {
         ownerModeration: 'users.moderation',
         saleStatus: 'sales.status',
-        moderation: 'sales.moderation',
+        moderation: db.raw('coalesce(sales.moderation, messages.moderation)'),
       }),
 );
-
-function holds(type: PhotoHolder['holderType']): Knex.JoinCallback {
-  return join => join.on(`${type}s.id`, 'photoUses.holderId');
-}
 
 export async function insertPhoto(db: Knex, photo: PhotoRow) {
   await db('photos').insert(photo);

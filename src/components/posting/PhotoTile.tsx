@@ -161,10 +161,12 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.blackout,
   },
   track: {
-    height: 6,
+    height: 8,
+    borderWidth: 1,
+    borderColor: palette.scrim,
     overflow: 'hidden',
     borderRadius: RADIUS.pill,
     backgroundColor: palette.onScrim,
   },
-  bar: { flex: 1, backgroundColor: palette.brand },
+  bar: { flex: 1, minWidth: 6, backgroundColor: palette.brand },
 }));

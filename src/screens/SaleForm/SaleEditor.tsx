@@ -1,18 +1,23 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormSection } from '../../components/posting/FormSection';
 import { PostForm } from '../../components/posting/PostForm';
 import { useNow } from '../../libs/clock/useNow';
+import { showToast } from '../../libs/feedback/toast';
 import type { DraftStart } from '../../libs/posting/draft';
 import { salePosts } from '../../libs/posting/sale-posts';
+import { previewOf } from '../../libs/posting/sale-preview';
 import { findSaleProblems } from '../../libs/posting/sale-problems';
 import type { SaleValues } from '../../libs/posting/sale-values';
 import { useAddressLookup } from '../../libs/posting/useAddressLookup';
 import { useDraftForm } from '../../libs/posting/useDraftForm';
-import { FormSection } from '../../components/posting/FormSection';
+import type { ShownSale } from '../../types/sale.types';
 import { AddressFields } from './AddressFields';
 import { DatesField } from './DatesField';
 import { DescriptionFields } from './DescriptionFields';
 import { PinField } from './PinField';
 import { PrivacyFields } from './PrivacyFields';
+import { SalePreview } from './SalePreview';
 
 interface Props {
   title: string;
@@ -23,6 +28,7 @@ interface Props {
 export function SaleEditor({ title, start, onPublished }: Props) {
   const { t } = useTranslation();
   const now = useNow();
+  const [preview, setPreview] = useState<ShownSale | null>(null);
   const draft = useDraftForm(salePosts, start);
   const { form, values, original } = draft;
   const lookup = useAddressLookup(form, values);
@@ -33,11 +39,20 @@ export function SaleEditor({ title, start, onPublished }: Props) {
     errorAt: (field: string) => draft.errorAt(field, problems),
   };
 
+  async function openPreview() {
+    const sale = await previewOf(values, draft.photos.photos);
+    setPreview(sale);
+    if (!sale) {
+      showToast(t('posting.preview.notReady'));
+    }
+  }
+
   return (
     <PostForm
       title={title}
       draft={draft}
       problems={problems}
+      onPreview={openPreview}
       onPublished={onPublished}
     >
       <FormSection number={2} title={t('posting.what.title')}>
@@ -51,6 +66,9 @@ export function SaleEditor({ title, start, onPublished }: Props) {
         <PinField {...fields} lookup={lookup} />
         <PrivacyFields {...fields} />
       </FormSection>
+      {preview && (
+        <SalePreview sale={preview} onClose={() => setPreview(null)} />
+      )}
     </PostForm>
   );
 }

@@ -7,8 +7,11 @@
   border: 0;
   border-radius: 11px;
   font:
-    16px system-ui,
+    16px -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
+  letter-spacing: -0.3px;
   text-align: center;
   cursor: pointer;
   opacity: 0;

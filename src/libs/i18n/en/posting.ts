@@ -12,8 +12,7 @@ export const posting = {
   save: { now: 'Save changes', later: 'Save when connected' },
   sale: {
     name: 'Yard sale',
-    pitch:
-      'Put your sale on the map. Your address stays private until you say.',
+    pitch: 'Put a sale on the map and keep your address private.',
     newTitle: 'New yard sale',
     editTitle: 'Edit sale',
     published: 'Your sale is on the map.',
