@@ -1,8 +1,17 @@
-import { expect } from '@playwright/test';
 import { makePhoto, readSale } from '../../server/testing/sales';
 import { TOWN_HOUSES } from '../../server/testing/town';
+import { button, field } from './controls';
+import { expect, test as base } from './test';
 
 export const SALE_TITLE = 'Moving sale, whole house';
+
+export const test = base.extend({
+  seller: async ({ server }, use) => use(await server.register()),
+
+  /** Opens the Sale form as `seller`. */
+  openForm: ({ openApp, seller }, use) =>
+    use(options => openApp({ path: '/post/sale', user: seller, ...options })),
+});
 
 /** Photos that a test can tell apart on the server by their widths. */
 export const photoFiles = (...widths) =>
@@ -14,50 +23,46 @@ export const photoFiles = (...widths) =>
     })),
   );
 
-/** Every sale of a user from `server.register()`, in full. */
-export async function salesOf(seller) {
-  const { results } = await seller.call('listMySales');
-  return Promise.all(results.map(card => readSale(seller, card)));
+export const widthsOf = sale => sale.photoDetails.map(photo => photo.width);
+
+export const picker = (page, name) => page.getByLabel(name, { exact: true });
+
+export const uploadedTiles = page => button(page, /^Photo \d+,.* uploaded$/);
+
+export async function addPhotos(page, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Library').click();
+  await (await chooser).setFiles(await files);
 }
 
-/** Drives the Sale form. */
-export function saleForm(page) {
-  const button = name => page.getByRole('button', { name, exact: true });
-  const field = name => page.getByLabel(name, { exact: true });
+export async function typeAddress(
+  page,
+  { postalCode, street } = TOWN_HOUSES.downtown,
+) {
+  await field(page, 'Postal code').fill(postalCode);
+  await field(page, 'Street address').fill(street);
+}
 
-  async function addPhotos(files) {
-    const chooser = page.waitForEvent('filechooser');
-    await button('Library').click();
-    await (await chooser).setFiles(files);
-  }
+/** Fills in all but the photos. */
+export async function describeSale(
+  page,
+  { preset = 'Tomorrow', address = undefined } = {},
+) {
+  await field(page, 'Title').fill(SALE_TITLE);
+  await page.getByRole('checkbox', { name: 'Furniture' }).click();
+  await button(page, preset).click();
+  await typeAddress(page, address);
+}
 
-  async function typeAddress({ postalCode, street } = TOWN_HOUSES.downtown) {
-    await field('Postal code').fill(postalCode);
-    await field('Street address').fill(street);
-  }
+export async function onlySaleOf(seller) {
+  const { results } = await seller.call('listMySales');
+  expect(results).toHaveLength(1);
+  return readSale(seller, results[0]);
+}
 
-  /** All but the photos. */
-  async function fillIn({ preset = 'Tomorrow', address = undefined } = {}) {
-    await field('Title').fill(SALE_TITLE);
-    await page.getByRole('checkbox', { name: 'Furniture' }).click();
-    await button(preset).click();
-    await typeAddress(address);
-  }
+export const expectDetail = page => expect(page).toHaveURL(/\/sale\/[\w-]{36}/);
 
-  const expectPublished = () => expect(page).toHaveURL(/\/sale\/[\w-]{36}/);
-
-  async function publish() {
-    await button('Publish').click();
-    await expectPublished();
-  }
-
-  return {
-    button,
-    field,
-    addPhotos,
-    typeAddress,
-    fillIn,
-    publish,
-    expectPublished,
-  };
+export async function publish(page) {
+  await button(page, 'Publish').click();
+  await expectDetail(page);
 }

@@ -22,12 +22,15 @@ export const findStandings = hotQuery<PhotoStanding>(
       .join('users', 'users.id', 'photos.ownerId')
       .leftJoin('photoUses', 'photoUses.photoId', 'photos.id')
       .leftJoin('sales', 'sales.id', 'holderId')
+      .leftJoin('items', 'items.id', 'holderId')
       .leftJoin('messages', 'messages.id', 'holderId')
       .where('photos.id', slot)
       .select('wasUsed', 'holderId', {
         ownerModeration: 'users.moderation',
         saleStatus: 'sales.status',
-        moderation: db.raw('coalesce(sales.moderation, messages.moderation)'),
+        moderation: db.raw(
+          'coalesce(sales.moderation, items.moderation, messages.moderation)',
+        ),
       }),
 );
 

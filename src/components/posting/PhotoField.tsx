@@ -44,9 +44,9 @@ export function PhotoField({ list, error }: Props) {
     [isFocused],
   );
 
-  const refusedUploads = photos.flatMap(({ upload }, index) =>
-    upload.status === 'refused'
-      ? t('posting.photos.refused', {
+  const uploadErrors = photos.flatMap(({ upload }, index) =>
+    'error' in upload
+      ? t('posting.photos.error', {
           number: index + 1,
           why: describeError(upload.error),
         })
@@ -76,7 +76,7 @@ export function PhotoField({ list, error }: Props) {
           ))}
         </View>
       )}
-      <FieldNote error={[...refusals, ...refusedUploads].join('\n') || error} />
+      <FieldNote error={[...refusals, ...uploadErrors].join('\n') || error} />
     </View>
   );
 }

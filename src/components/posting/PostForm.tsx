@@ -20,6 +20,7 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { FormLayout } from '../FormLayout';
 import { Header } from '../Header';
+import { LoadingState } from '../LoadingState';
 import { Screen } from '../Screen';
 import { AnchorsContext, FieldAnchor, useAnchors } from './FieldAnchor';
 import { FormSection } from './FormSection';
@@ -53,16 +54,18 @@ export function PostForm<Values extends PostValues>(props: Props<Values>) {
     }
   }, [publishedId]);
 
+  const body =
+    isQueued && !isSubmitting ? (
+      <Queued onEdit={draft.takeBack} />
+    ) : (
+      <Fields {...props} />
+    );
   const savedNote = draft.isSaved && (
     <SavedNote hasFailed={draft.hasSaveFailed} />
   );
   return (
     <Screen header={<Header title={title} right={savedNote} />}>
-      {isQueued && !isSubmitting ? (
-        <Queued onEdit={draft.takeBack} />
-      ) : (
-        <Fields {...props} />
-      )}
+      {publishedId ? <LoadingState /> : body}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual, pickBy, uniq } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 
 export type PostValues = { title: string };
@@ -20,7 +20,7 @@ export interface Draft<Values> extends Content<Values> {
   postId: string;
   /** The published post that this draft edits. */
   original?: Content<Values>;
-  /** It left the outbox unanswered, so the post may exist all the same. */
+  /** It has been in the outbox, where a reply may have been lost. */
   mayExist?: boolean;
   /** Why it came back from the outbox. */
   setback?: string;
@@ -40,7 +40,7 @@ export const contentOf = <Values>(
   start: DraftStart<Values>,
 ): Content<Values> => ({
   values: start.values,
-  photos: (start.photoUrls ?? []).map(url => ({ url })),
+  photos: uniq(start.photoUrls ?? []).map(url => ({ url })),
 });
 
 export const urlsOf = (photos: DraftPhoto[]) =>

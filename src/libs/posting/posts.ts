@@ -66,14 +66,10 @@ export function definePosts<Values extends PostValues, Body extends object>(
   });
 
   function returnAsDraft(id: string, { code, message, fields = {} }: Failure) {
-    const hasExpired = code === 'expired';
+    const refusal = Object.values(fields)[0] ?? message;
+    const setback = code === 'expired' ? t('posting.expired') : refusal;
     showToast(t(`posting.${kind}.returned`));
-    return drafts.revise(id, draft => ({
-      mayExist: draft.mayExist || hasExpired,
-      setback: hasExpired
-        ? t('posting.expired')
-        : (Object.values(fields)[0] ?? message),
-    }));
+    return drafts.revise(id, () => ({ mayExist: true, setback }));
   }
 
   async function takeBack(id: string) {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { get, useForm, type DefaultValues } from 'react-hook-form';
 import { showToast } from '../feedback/toast';
 import { t } from '../i18n/i18n';
+import { currentUser, useUser } from '../session/session';
 import { useStore } from '../utils/store.utils';
 import {
   contentOf,
@@ -20,6 +21,7 @@ export function useDraftForm<Values extends PostValues>(
   start: DraftStart<Values>,
 ) {
   const { drafts, queue } = posts;
+  const userId = useUser()?.id;
   const [opened] = useState(() => openDraft(drafts.get(), start));
   const [untouched] = useState(() => contentOf(start));
   const { id, original } = opened;
@@ -44,7 +46,9 @@ export function useDraftForm<Values extends PostValues>(
   const readPhotos = () => (drafts.find(id) ?? untouched).photos;
 
   function save(photos = readPhotos()) {
-    if (isQueued || publishedId) {
+    // Photos are added one by one, and the session can end between two.
+    const hasOwnerLeft = userId !== undefined && userId !== currentUser()?.id;
+    if (isQueued || publishedId || hasOwnerLeft) {
       return;
     }
     const draft = { ...latest(), photos };

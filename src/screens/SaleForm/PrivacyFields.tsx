@@ -7,7 +7,12 @@ import { FieldAnchor } from '../../components/posting/FieldAnchor';
 import { ToggleRow } from '../../components/ToggleRow';
 import { revealAtOf } from '../../libs/posting/sale-values';
 import { formatDay, formatTime } from '../../libs/utils/time.utils';
+import { push } from '../../services/push.service';
 import type { FieldProps } from './field-props';
+
+const MANUAL_HINT = push.remindsWhenClosed
+  ? 'posting.privacy.remindedHint'
+  : 'posting.privacy.manualHint';
 
 export function PrivacyFields({ form, values, errorAt }: FieldProps) {
   const { t } = useTranslation();
@@ -22,7 +27,7 @@ export function PrivacyFields({ form, values, errorAt }: FieldProps) {
         day: formatDay(revealAt),
         time: formatTime(revealAt),
       })
-    : t(reveal ? 'posting.privacy.manualHint' : 'posting.privacy.keptHint');
+    : t(reveal ? MANUAL_HINT : 'posting.privacy.keptHint');
 
   return (
     <>

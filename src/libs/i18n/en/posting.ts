@@ -96,7 +96,7 @@ export const posting = {
     makeCover: 'Make it the cover',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
-    refused: 'Photo {{number}}: {{why}}',
+    error: 'Photo {{number}}: {{why}}',
     fileGone: 'This photo is no longer on the device.',
     swept: 'Photo {{number}} is no longer available. Remove it and try again.',
   },
@@ -177,6 +177,8 @@ export const posting = {
       opening: 'At opening',
     },
     manualHint: 'Reveal it from your sale, or send it to one buyer in a chat.',
+    remindedHint:
+      'Reveal it from your sale at any time. We will remind you an hour before opening.',
     keptHint: 'It will be revealed at the time that you set before.',
     timedHint: 'Everyone will see the address from {{day}} at {{time}}.',
     passed: 'That time has passed. Choose another, or turn the blur off.',
