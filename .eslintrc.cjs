@@ -29,7 +29,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['dist', 'data', 'data-demo', 'android', 'ios'],
+  ignorePatterns: ['dist', 'data', 'android', 'ios'],
   settings: {
     'import/ignore': ['node_modules'],
     'import/resolver': { typescript: true },

@@ -4,6 +4,7 @@ import dotenv from 'dotenv';
 import { OperatorError } from '../platform/errors';
 import { version } from '../platform/package-files';
 import { adminCommand } from './admin.command';
+import { backupCommand, restoreCommand } from './backup.command';
 import { demoCommand } from './demo.command';
 import { regionCommand } from './region.command';
 import { serveCommand } from './serve.command';
@@ -16,7 +17,9 @@ const program = new Command('yard-sale')
   .addCommand(serveCommand)
   .addCommand(demoCommand)
   .addCommand(regionCommand)
-  .addCommand(adminCommand);
+  .addCommand(adminCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
 
 try {
   await program.parseAsync();

@@ -11,9 +11,8 @@ const parseJson = promisify(
 );
 
 const uploads = multer({
-  // Busboy refuses a file that reaches its limit, and ours is inclusive.
   limits: {
-    fileSize: PHOTOS.maxBytes + 1,
+    fileSize: PHOTOS.maxBytes,
     files: 1,
     fields: 8,
     fieldSize: 1024,

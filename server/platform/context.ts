@@ -1,15 +1,12 @@
 import type { Point } from '#domain/geo';
 import type { Knex } from 'knex';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { isDeadlock } from './database/dialect';
 import { openDatabase } from './database/open';
-import { codeOf, OperatorError } from './errors';
 import { openBus, type Bus } from './events/bus';
 import { createLog, type Log } from './log';
 import { Resources } from './resources';
 import type { Settings } from './settings';
 
-const OWNER_ONLY = 0o700;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
 export interface Clock {
@@ -39,7 +36,6 @@ export async function openContext(
     demoCentre,
   }: ContextOptions = {},
 ): Promise<Context> {
-  await prepareDataFolder(settings.DATA_DIR);
   const db = await openDatabase(settings);
   const bus = await openBus(settings.DATABASE_URL, log);
   const resources = new Resources();
@@ -52,23 +48,12 @@ export async function closeContext({ resources, bus, db }: Context) {
   await db.destroy();
 }
 
-export async function prepareDataFolder(folder: string) {
-  try {
-    await mkdir(folder, { recursive: true, mode: OWNER_ONLY });
-    await access(folder, constants.W_OK);
-  } catch (error) {
-    throw new OperatorError(
-      `Cannot write to DATA_DIR ${folder} (${codeOf(error)}).`,
-    );
-  }
-}
-
-/**
+export /**
  * Runs `work` in a transaction, or in the one that is already open. `work` must
  * use only the context that it is given, because SQLite has one connection, and
  * it runs again if PostgreSQL breaks a deadlock.
  */
-export async function inTransaction<Result>(
+async function inTransaction<Result>(
   context: Context,
   work: (context: Context) => Promise<Result>,
 ): Promise<Result> {

@@ -29,9 +29,8 @@ export function testClock(start = TEST_NOW, { ticking = false } = {}) {
   };
 }
 
-async function serve(variables, options) {
-  const context = await openContext(parseSettings(variables), options);
-  const { url, stop } = await startServer(context);
+/** A guest of the server at `url`, and a way to make accounts on it. */
+export function clientsOf(url) {
   const guest = apiClient(url);
 
   /** A client for a new account, with its `id`, `token` and `user`. */
@@ -42,12 +41,16 @@ async function serve(variables, options) {
     return { ...apiClient(url, token), id: user.id, token, user };
   }
 
+  return { url, guest, register };
+}
+
+async function serve(variables, options) {
+  const context = await openContext(parseSettings(variables), options);
+  const { url, stop } = await startServer(context);
   return {
-    url,
+    ...clientsOf(url),
     context,
     clock: options.clock,
-    guest,
-    register,
     runJobs: () => runDueJobs(context),
     async stop() {
       await stop();

@@ -24,38 +24,48 @@ const MIGRATIONS: Migration[] = [
   ['008-safety', createSafetyTables],
 ];
 
-const HISTORY_TABLE = 'migrations';
+export const HISTORY_TABLE = 'migrations';
 
 async function refuseRollback() {
   throw new OperatorError('To go back to a release, restore its backup.');
 }
 
-const migrationSource: Knex.MigrationSource<Migration> = {
-  getMigrations: async () => MIGRATIONS,
-  getMigrationName: ([name]) => name,
-  getMigration: async ([, up]) => ({ up, down: refuseRollback }),
-};
-
-async function refuseNewerDatabase(db: Knex) {
-  if (!(await db.schema.hasTable(HISTORY_TABLE))) {
-    return;
-  }
-  const known = MIGRATIONS.map(([name]) => name);
-  if (await db(HISTORY_TABLE).whereNotIn('name', known).first()) {
+/** Refuses a history that this release cannot have written. */
+function migrationsIn(history: string[]): Migration[] {
+  const known = MIGRATIONS.filter(([name]) => history.includes(name));
+  if (known.length < history.length) {
     throw new OperatorError(
       'This database is from a newer release. Upgrade yard-sale to open it.',
     );
   }
+  return known;
+}
+
+async function apply(transaction: Knex, migrations: Migration[]) {
+  const migrationSource: Knex.MigrationSource<Migration> = {
+    getMigrations: async () => migrations,
+    getMigrationName: ([name]) => name,
+    getMigration: async ([, up]) => ({ up, down: refuseRollback }),
+  };
+  await transaction.migrate.latest({
+    migrationSource,
+    tableName: HISTORY_TABLE,
+  });
+}
+
+/** Gives an empty database the schema that another had, such as a backup. */
+export function replayHistory(transaction: Knex, history: string[]) {
+  return apply(transaction, migrationsIn(history));
 }
 
 export async function migrate(db: Knex) {
   await db.transaction(async transaction => {
     // Knex's own lock fails a process that starts second; this one makes it wait.
     await takeTurn(transaction, 'migrate');
-    await refuseNewerDatabase(transaction);
-    await transaction.migrate.latest({
-      migrationSource,
-      tableName: HISTORY_TABLE,
-    });
+    const isNew = !(await transaction.schema.hasTable(HISTORY_TABLE));
+    const history = isNew ? [] : await transaction(HISTORY_TABLE).pluck('name');
+    if (migrationsIn(history).length < MIGRATIONS.length) {
+      await apply(transaction, MIGRATIONS);
+    }
   });
 }

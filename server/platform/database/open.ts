@@ -1,4 +1,5 @@
 import knex, { type Knex } from 'knex';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { codeOf, OperatorError } from '../errors';
 import type { Settings } from '../settings';
@@ -8,22 +9,40 @@ import { sqliteConfig } from './sqlite';
 
 export const sqliteFileIn = (dataDir: string) => join(dataDir, 'yard-sale.db');
 
+const OWNER_ONLY = 0o700;
+
 // Knex prints the errors that it also throws, unredacted.
 const QUIET = { warn() {}, error() {} };
 
-/** Connects, and brings the schema up to date. */
-export async function openDatabase(settings: Settings): Promise<Knex> {
+/** Connects, lets `prepare` fill it, and brings the schema up to date. */
+export async function openDatabase(
+  settings: Settings,
+  prepare?: (db: Knex) => Promise<void>,
+): Promise<Knex> {
+  await prepareDataFolder(settings.DATA_DIR);
   const config = settings.DATABASE_URL
     ? postgresConfig(settings.DATABASE_URL)
     : sqliteConfig(sqliteFileIn(settings.DATA_DIR));
   const db = knex({ ...config, compileSqlOnError: false, log: QUIET });
   try {
     await checkConnection(db, settings);
+    await prepare?.(db);
     await migrate(db);
     return db;
   } catch (error) {
     await db.destroy();
     throw error;
+  }
+}
+
+async function prepareDataFolder(folder: string) {
+  try {
+    await mkdir(folder, { recursive: true, mode: OWNER_ONLY });
+    await access(folder, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot write to DATA_DIR ${folder} (${codeOf(error)}).`,
+    );
   }
 }
 
