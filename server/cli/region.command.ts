@@ -7,7 +7,7 @@ import {
 import { parsePostalCode } from '#domain/postal-code';
 import { METRES_PER_KM } from '#domain/units';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { prepareDataFolder } from '../platform/context';
+import { prepareDataFolder } from '../platform/data-folder';
 import { OperatorError } from '../platform/errors';
 import { parseSettings } from '../platform/settings';
 import { removeRegion } from '../region/folders';

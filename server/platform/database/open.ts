@@ -1,6 +1,6 @@
 import knex, { type Knex } from 'knex';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { prepareDataFolder } from '../data-folder';
 import { codeOf, OperatorError } from '../errors';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
@@ -8,8 +8,6 @@ import { postgresConfig } from './postgres';
 import { sqliteConfig } from './sqlite';
 
 export const sqliteFileIn = (dataDir: string) => join(dataDir, 'yard-sale.db');
-
-const OWNER_ONLY = 0o700;
 
 // Knex prints the errors that it also throws, unredacted.
 const QUIET = { warn() {}, error() {} };
@@ -32,17 +30,6 @@ export async function openDatabase(
   } catch (error) {
     await db.destroy();
     throw error;
-  }
-}
-
-async function prepareDataFolder(folder: string) {
-  try {
-    await mkdir(folder, { recursive: true, mode: OWNER_ONLY });
-    await access(folder, constants.W_OK);
-  } catch (error) {
-    throw new OperatorError(
-      `Cannot write to DATA_DIR ${folder} (${codeOf(error)}).`,
-    );
   }
 }
 
