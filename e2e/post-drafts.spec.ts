@@ -1,5 +1,6 @@
 import { OUTBOX_LIFETIME_MS, PHOTOS } from '#domain/limits';
 import { HOUR_MS } from '#domain/units';
+import { hashToken } from '../server/features/accounts/tokens';
 import { HOME_ADDRESS } from '../server/testing/sales';
 import { TOWN_HOUSES } from '../server/testing/town';
 import { signInOnScreen } from './support/account';
@@ -77,7 +78,8 @@ test('a guest signs in at the first photo, and the draft outlives a 401', async 
   await expect(uploadedTiles(page)).toHaveCount(1);
 
   async function endSessionFirst(route) {
-    await server.context.db('sessions').delete();
+    const ours = { tokenHash: hashToken(seller.token) };
+    await server.context.db('sessions').whereNot(ours).delete();
     await route.continue();
   }
   await page.route('**/media', endSessionFirst, { times: 1 });

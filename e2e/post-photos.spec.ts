@@ -67,10 +67,10 @@ test('photos are picked, dropped and pasted, refused alone, and reordered', asyn
   const tiles = uploadedTiles(page);
   await expect(tiles).toHaveCount(4);
 
-  await tiles.nth(0).dragTo(tiles.nth(2), { steps: 10, force: true });
+  await tiles.nth(2).dragTo(tiles.nth(0), { steps: 10, force: true });
   await tiles.nth(3).click();
   await button(page, 'Make it the cover').click();
-  await button(page, 'Remove photo 2').click();
+  await button(page, 'Remove photo 4').click();
   await describeSale(page);
   await publish(page);
   expect(widthsOf(await onlySaleOf(seller))).toEqual([104, 103, 101]);

@@ -3,7 +3,7 @@ import Later from '@material-design-icons/svg/filled/arrow_forward.svg';
 import Delete from '@material-design-icons/svg/outlined/delete.svg';
 import Star from '@material-design-icons/svg/outlined/star_outline.svg';
 import { clamp, compact } from 'es-toolkit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import {
@@ -37,6 +37,7 @@ export function PhotoGrid({
   const [lifted, setLifted] = useState<number | null>(null);
   const [target, setTarget] = useState(0);
   const [menu, setMenu] = useState({ index: 0, isOpen: false });
+  const isDragging = useRef(false);
   const last = photos.length - 1;
   const order = lifted === null ? photos : moveWithin(photos, lifted, target);
 
@@ -56,16 +57,25 @@ export function PhotoGrid({
   });
 
   function drag(index: number, shift: Shift) {
+    isDragging.current = true;
     setLifted(index);
     setTarget(indexUnder(index, shift));
   }
 
   function drop(index: number, shift: Shift | null) {
+    setTimeout(() => (isDragging.current = false));
     setLifted(null);
     if (shift) {
       move(index, indexUnder(index, shift));
     }
   }
+
+  /** A browser ends a drag with a click on whatever was held. */
+  const unlessDragged = (action: () => void) => () => {
+    if (!isDragging.current) {
+      action();
+    }
+  };
 
   const actionsFor = (index: number): MenuAction[] =>
     compact([
@@ -114,9 +124,9 @@ export function PhotoGrid({
           <PhotoTile
             photo={photo}
             number={index + 1}
-            onPress={() => setMenu({ index, isOpen: true })}
-            onRetry={() => retry(photo)}
-            onRemove={() => remove(index)}
+            onPress={unlessDragged(() => setMenu({ index, isOpen: true }))}
+            onRetry={unlessDragged(() => retry(photo))}
+            onRemove={unlessDragged(() => remove(index))}
           />
         </DraggableCell>
       ))}

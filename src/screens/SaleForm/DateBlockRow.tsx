@@ -60,6 +60,7 @@ export function DateBlockRow({
     <FieldAnchor name={`dates.${index}.end`}>
       <FieldAnchor name={`dates.${index}.start`} style={styles.pickers}>
         <View style={styles.row}>
+          {endsLater && <RowLabel text={t('posting.when.from')} />}
           <WallClockPicker
             part="date"
             label={t('posting.when.day', { number })}
@@ -80,6 +81,7 @@ export function DateBlockRow({
         </View>
         {endsLater && (
           <View style={styles.row}>
+            <RowLabel text={t('posting.when.until')} />
             <WallClockPicker
               {...ending}
               part="date"
@@ -117,9 +119,18 @@ export function DateBlockRow({
   );
 }
 
+function RowLabel({ text }: { text: string }) {
+  return (
+    <AppText aria-hidden tone="soft" style={styles.rowLabel}>
+      {text}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
   pickers: { gap: 8 },
   row: { flexDirection: 'row', gap: 8 },
+  rowLabel: { minWidth: 40, alignSelf: 'center' },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',

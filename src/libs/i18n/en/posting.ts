@@ -127,6 +127,8 @@ export const posting = {
     choose: { date: 'Choose a day', time: 'Choose a time' },
     nextDay: 'Next day, same hours',
     another: 'Another date',
+    from: 'From',
+    until: 'Until',
     endsLater: 'Ends on a later day',
     day: 'Date {{number}}',
     start: 'Start time {{number}}',
