@@ -15,7 +15,7 @@ export const shareApi = {
     summary: 'Open a sale in the browser, with Open Graph tags for previews',
     access: 'anyone',
     // A mangled link still gets the app, which says that there is no such sale.
-    params: z.object({ id: z.string() }),
+    params: z.object({ id: z.string().meta({ format: 'uuid' }) }),
     produces: 'text/html',
   },
   getSaleCalendar: {

@@ -14,7 +14,7 @@ import {
 } from '../../libs/sale/place-wording';
 import { copyAddress } from '../../libs/sale/sharing';
 import { useSaleTravel } from '../../libs/sale/useSaleTravel';
-import { formatTravel, joinFacts } from '../../libs/utils/format.utils';
+import { formatTravel } from '../../libs/utils/format.utils';
 import { deviceClockAt, formatTime } from '../../libs/utils/time.utils';
 import type { ShownSale } from '../../types/sale.types';
 import { AppText } from '../AppText';
@@ -52,7 +52,7 @@ export function SalePlace({ sale, isOwn, action }: Props) {
           )
         }
       >
-        <TravelLine sale={sale} />
+        <TravelLines sale={sale} />
         {address === null && <AppText>{describeLock(sale, now)}</AppText>}
         {address !== null && sale.addressBlurred && (
           <AppText tone="soft">
@@ -75,8 +75,7 @@ export function SalePlace({ sale, isOwn, action }: Props) {
   );
 }
 
-/** "1.5 km · 4 min drive · arrive 12:24 PM", the last only while it is open. */
-function TravelLine({ sale }: { sale: ShownSale }) {
+function TravelLines({ sale }: { sale: ShownSale }) {
   const { t } = useTranslation();
   const travel = useSaleTravel(sale);
   const driveSeconds = travel?.approximate ? undefined : travel?.durationS;
@@ -89,11 +88,13 @@ function TravelLine({ sale }: { sale: ShownSale }) {
     return null;
   }
   return (
-    <AppText>
-      {joinFacts(
-        formatTravel(travel),
-        arrival && t('sale.where.arrival', { time: formatTime(arrival) }),
+    <>
+      <AppText>{formatTravel(travel)}</AppText>
+      {arrival !== null && (
+        <AppText tone="soft">
+          {t('sale.where.arrival', { time: formatTime(arrival) })}
+        </AppText>
       )}
-    </AppText>
+    </>
   );
 }

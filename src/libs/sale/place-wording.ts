@@ -1,4 +1,3 @@
-import type { SaleLocation } from '#domain/sale';
 import { hasEnded } from '#domain/sale-state';
 import type { ShownSale } from '../../types/sale.types';
 import { t } from '../i18n/i18n';
@@ -6,7 +5,7 @@ import { withZone } from '../utils/hours.utils';
 import { formatWhen } from '../utils/time.utils';
 
 /** "Pikesville, approximate area". */
-export function describeArea({ town }: SaleLocation): string {
+export function describeArea({ town }: { town: string }): string {
   return town ? t('sale.where.area', { town }) : t('sale.where.unnamedArea');
 }
 

@@ -69,7 +69,7 @@ export const sale = {
     ownBlurred: 'Shoppers see only the approximate area',
     ownUnlocksAt: 'Shoppers see only the approximate area until {{when}}',
     pinApproximate: 'The pin is approximate. Directions use the address.',
-    arrival: 'arrive {{time}}',
+    arrival: 'Leave now to arrive at {{time}}',
     ask: 'Ask for the address',
     copy: 'Copy address',
     copied: 'Address copied',
