@@ -16,8 +16,14 @@ export async function locate(need: LocationNeed): Promise<LocationResult> {
     Geolocation.getCurrentPosition(
       position => resolve(fromPosition(position)),
       error => resolve(fromPositionError(error)),
-      // Android: use plain GPS if Google's improved accuracy is declined.
-      { ...POSITION_OPTIONS[need], forceRequestLocation: true },
+      {
+        ...POSITION_OPTIONS[need],
+        // Closing Android's "turn on location" dialog counts as returning to
+        // the app, which looks for its area again: the dialog would never go.
+        showLocationDialog: need === 'doorstep',
+        // Use plain GPS where Google's improved accuracy is declined.
+        forceRequestLocation: true,
+      },
     );
   });
 }
