@@ -9,6 +9,7 @@ const UNCOMPILED_PACKAGES = [
   'kdbush',
   'standard-navigation',
   'supercluster',
+  'thumbhash',
   'uuid',
 ];
 

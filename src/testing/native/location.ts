@@ -10,6 +10,11 @@ export const location = {
     const still = { altitude: 0, heading: -1, speed: 0 };
     coords = { latitude: lat, longitude: lng, accuracy, ...still };
   },
+  /** As if location had been allowed on an earlier day. */
+  allowAt(point: Point) {
+    permissions.grant('location');
+    location.moveTo(point);
+  },
   reset() {
     coords = undefined;
   },

@@ -5,6 +5,8 @@ import {
   useImperativeHandle,
 } from 'react';
 
+const LAYOUT = { x: 0, y: 0, width: 390, height: 700 };
+
 // Host components of these names, with the props that they were given.
 export const Marker = 'MapMarker';
 export const Circle = 'MapCircle';
@@ -13,12 +15,11 @@ export default function MapView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({
     animateToRegion: region =>
       props.onRegionChangeComplete?.(region, { isGesture: false }),
-    animateCamera() {},
-    fitToCoordinates() {},
   }));
-  const announceReady = useEffectEvent(() => props.onMapReady?.());
-  useEffect(() => {
-    announceReady();
-  }, []);
+  const appear = useEffectEvent(() => {
+    props.onLayout?.({ nativeEvent: { layout: LAYOUT } });
+    props.onMapReady?.();
+  });
+  useEffect(() => appear(), []);
   return createElement('MapView', props);
 }

@@ -1,12 +1,9 @@
 import { createElement, useImperativeHandle } from 'react';
 
 export default function PagerView({ ref, ...props }) {
-  const turnTo = position =>
-    props.onPageSelected?.({ nativeEvent: { position } });
   useImperativeHandle(ref, () => ({
-    setPage: turnTo,
-    setPageWithoutAnimation: turnTo,
-    setScrollEnabled() {},
+    setPageWithoutAnimation: position =>
+      props.onPageSelected?.({ nativeEvent: { position } }),
   }));
   return createElement('PagerView', props);
 }

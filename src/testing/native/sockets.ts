@@ -48,7 +48,13 @@ function connect(url, protocols, _options, id) {
 export const WebSocketModule = {
   ...eventSource,
   connect,
-  send: (message, id) => sockets.get(id)?.send(message, () => {}),
+  // A socket that died unnoticed fails when it is next used.
+  send: (text, id) =>
+    sockets.get(id)?.send(text, error => {
+      if (error) {
+        emit('websocketFailed', { id, message: error.message });
+      }
+    }),
   close: (code, reason, id) => sockets.get(id)?.close(code, reason),
 };
 
