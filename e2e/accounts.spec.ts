@@ -22,6 +22,7 @@ test('a guest registers, stays signed in after a restart, and signs out', async 
 
   await button(page, 'Create account').click();
   await expect(page.getByText('Use at least 2 characters.')).toBeVisible();
+  await expect(field(page, 'Display name')).toBeFocused();
   await field(page, 'Display name').fill('Sample shopper');
   await field(page, 'Password').fill('password123');
   await button(page, 'Create account').click();
@@ -92,7 +93,6 @@ test('changing the password signs another device out', async ({
 });
 
 const testWithMail = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
   async mailbox({}, use) {
     const mailbox = await openMailbox();
     await use(mailbox);

@@ -8,7 +8,10 @@ import {
 import type * as z from 'zod';
 import { showOnForm } from '../utils/error.utils';
 
-/** A short form that is checked by a schema and then sent in one call. */
+/**
+ * A short form that is checked by a schema and then sent in one call. List
+ * `defaultValues` in the order of the fields on screen.
+ */
 export function useCallForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
@@ -17,11 +20,17 @@ export function useCallForm<Values extends FieldValues>(
   const form = useForm<Values>({
     resolver: zodResolver(schema),
     defaultValues,
+    // It would pick the field that appeared first, not the topmost.
+    shouldFocusError: false,
   });
   const { isSubmitting } = form.formState;
 
-  const checkAndSend = form.handleSubmit(values =>
-    send(values).catch(error => showOnForm(error, form)),
+  const checkAndSend = form.handleSubmit(
+    values => send(values).catch(error => showOnForm(error, form)),
+    errors => {
+      const topmost = Object.keys(defaultValues).find(name => name in errors);
+      form.setFocus(topmost as Path<Values>);
+    },
   );
 
   function submit() {

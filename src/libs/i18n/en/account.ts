@@ -113,7 +113,7 @@ export const account = {
     collected: 'What is linked to your account',
     location: {
       title: 'Location',
-      text: 'Your location is sent to find sales and drive times, and is not kept. We keep a home area if you save one, and the address of each sale you post. Others see only a circle until you reveal or share that address.',
+      text: 'Your location is sent to find sales and drive times, with no history kept. We keep a home area if you save one, and the place of what you post. Others see only a circle until you reveal or share the address.',
     },
     contact: {
       title: 'Contact information',
