@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { NotificationSwitch, User } from '#domain/user';
 import { Banner } from '../../components/Banner';
 import { ToggleRow } from '../../components/ToggleRow';
+import { syncReminders } from '../../libs/posting/reminders';
 import { queryClient } from '../../libs/queries/query-client';
 import {
   checkPermission,
@@ -46,7 +47,7 @@ function Switch({ user, name }: { user: User; name: NotificationSwitch }) {
   const beingSaved = change.isPending ? change.variables[name] : undefined;
 
   function turn(isOn: boolean) {
-    change.mutate({ [name]: isOn });
+    change.mutate({ [name]: isOn }, { onSuccess: syncReminders });
     if (isOn) {
       void askPermission();
     }
