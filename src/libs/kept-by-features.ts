@@ -1,6 +1,6 @@
-// Every module that defines a kind of write, or a value stored per account.
-// A browser loads screens on demand, but these must be known from the start:
-// to send what is queued, and for signing in and out.
+// Every module that defines a kind of write, or a stored value that acts at
+// sign-in or sign-out. A browser loads screens on demand, but these must be
+// known from the start.
 import './chat/messages';
 import './items/item-posts';
 import './new-sales/opened';
