@@ -13,6 +13,6 @@
     <script type="module" src="./main.tsx"></script>
   </head>
   <body>
-    <div id="root"></div>
+    <main id="root"></main>
   </body>
 </html>

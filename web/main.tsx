@@ -3,8 +3,8 @@ import { App } from '../src/App';
 import { fetchAllAhead } from '../src/components/on-demand.web';
 import { startCrashReports } from '../src/services/crash-reports.service';
 
-/** Leaves the connection to the first screen for a moment. */
-const HEAD_START_MS = 1000;
+const PRESSED_BY_SPACE =
+  '[role=checkbox], [role=radio], [role=switch], [role=tab]';
 
 async function prepareForOffline() {
   await fetchAllAhead();
@@ -14,10 +14,24 @@ async function prepareForOffline() {
   }
 }
 
+/** react-native-web answers the space bar on buttons only. */
+function pressWithSpace(event: KeyboardEvent) {
+  const { key, target } = event;
+  if (
+    key === ' ' &&
+    target instanceof HTMLElement &&
+    target.matches(PRESSED_BY_SPACE)
+  ) {
+    event.preventDefault();
+    target.click();
+  }
+}
+
 startCrashReports();
+document.addEventListener('keydown', pressWithSpace);
 
 const root = document.getElementById('root');
 if (root) {
   createRoot(root).render(<App />);
-  setTimeout(prepareForOffline, HEAD_START_MS);
+  void prepareForOffline();
 }

@@ -43,6 +43,18 @@ const worklets = () => ({
   },
 });
 
+const leanGestures = () => ({
+  name: 'lean-gestures',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native-reanimated$/ },
+    handler: (_, importer) =>
+      importer.includes('/react-native-gesture-handler/')
+        ? fromRoot('web/reanimated-for-gestures.js')
+        : null,
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: fromRoot('web'),
   cacheDir: fromRoot('.cache/vite'),
@@ -52,6 +64,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     svgr({ include: /@material-design-icons\/.*\.svg$/ }),
     worklets(),
+    leanGestures(),
     VitePWA({
       injectRegister: false,
       manifest: false,

@@ -89,8 +89,8 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   floating: {
-    borderColor: palette.page,
-    backgroundColor: palette.page,
+    borderColor: palette.raised,
+    backgroundColor: palette.raised,
     boxShadow: FLOATING_SHADOW,
   },
   selected: {

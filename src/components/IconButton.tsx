@@ -53,7 +53,7 @@ const useStyles = themedStyles(palette => ({
   disc: { width: 40, height: 40, borderRadius: RADIUS.pill },
   plain: {},
   overPhoto: { backgroundColor: palette.scrim },
-  floating: { backgroundColor: palette.page, boxShadow: FLOATING_SHADOW },
+  floating: { backgroundColor: palette.raised, boxShadow: FLOATING_SHADOW },
   disabled: { opacity: 0.4 },
   count: { position: 'absolute', top: 2, right: 0 },
 }));

@@ -1,9 +1,15 @@
+import { delay } from 'es-toolkit';
 import { useEffect, useState, type ComponentType } from 'react';
 import { createStore, useStore } from '../libs/utils/store.utils';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 
+/** Leaves the connection to what has just been drawn, for its data. */
+const HEAD_START_MS = 500;
+
 const loaders = new Set<() => Promise<void>>();
+/** The fetches that something on screen has waited for. */
+const urgent: Promise<unknown>[] = [];
 
 /**
  * A component whose code is fetched when it is first shown. Unlike
@@ -20,7 +26,9 @@ export function onDemand<Props extends object>(
     const Loaded = useStore(code);
     const [hasFailed, setHasFailed] = useState(false);
     useEffect(() => {
-      load().catch(() => setHasFailed(true));
+      if (!code.get()) {
+        urgent.push(load().catch(() => setHasFailed(true)));
+      }
     }, []);
 
     if (Loaded) {
@@ -37,5 +45,11 @@ export function onDemand<Props extends object>(
 
 /** Fetches the rest of the app, so that losing the connection loses no screen. */
 export async function fetchAllAhead() {
+  await delay(HEAD_START_MS);
+  // The list grows meanwhile: a screen's code brings a map, whose code is next.
+  for (const fetching of urgent) {
+    await fetching;
+    await delay(HEAD_START_MS);
+  }
   await Promise.allSettled([...loaders].map(load => load()));
 }

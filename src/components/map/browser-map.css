@@ -4,7 +4,7 @@
   position: absolute;
   inset: 0;
   isolation: isolate;
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, sans-serif;
 }
 
 .maplibregl-marker :is(button, img) {

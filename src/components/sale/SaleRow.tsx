@@ -24,6 +24,8 @@ export const SALE_ROW_HEIGHT = 96;
 
 interface Props {
   sale: SaleCard;
+  /** In place of the distance from the viewer. */
+  place?: string;
   /** In place of the heart. */
   trailing?: ReactNode;
   /** Called just before the detail opens. */
@@ -32,6 +34,7 @@ interface Props {
 
 export const SaleRow = memo(function SaleRowView({
   sale,
+  place: givenPlace,
   trailing,
   onOpen,
 }: Props) {
@@ -43,9 +46,10 @@ export const SaleRow = memo(function SaleRowView({
   const isNew = useIsNew(sale) && sale.status === 'active' && !isOver;
   const isVisited = useIsVisited()(sale);
   const travel = useTravel(publicPointOf(sale));
-  const place = travel
+  const distance = travel
     ? formatTravel({ ...travel, approximate: sale.addressBlurred })
-    : sale.town;
+    : undefined;
+  const place = givenPlace ?? distance ?? sale.town;
 
   function open() {
     onOpen?.();

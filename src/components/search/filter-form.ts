@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { DATE_FILTERS } from '#domain/date-filter';
 import { categorySchema } from '#domain/fields';
-import { priceTextSchema } from '#domain/price';
-import { CENTS_PER_UNIT } from '#domain/units';
+import { priceTextSchema, toPriceText } from '#domain/price';
 import { t } from '../../libs/i18n/i18n';
 import type { Filters } from '../../libs/search/filters';
 
@@ -28,11 +27,8 @@ export const filterFormSchema = z
     },
   );
 
-function priceText(cents: number | null): string {
-  return cents === null
-    ? ''
-    : (cents / CENTS_PER_UNIT).toFixed(cents % CENTS_PER_UNIT ? 2 : 0);
-}
+const priceText = (cents: number | null) =>
+  cents === null ? '' : toPriceText(cents);
 
 export function toFilterForm(
   filters: Filters,

@@ -21,6 +21,7 @@ const EVERYDAY = ['text', 'soft', 'muted', 'brandText', 'error', 'open'];
 const TONES_ON_GROUND = {
   page: EVERYDAY,
   card: EVERYDAY,
+  raised: ['text'],
   action: ['onAction'],
   brand: ['onBrand'],
   fresh: ['onBrand'],

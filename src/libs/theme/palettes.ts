@@ -1,6 +1,8 @@
 const light = {
   page: '#FFFFFF',
   card: '#F5F5F5',
+  /** What floats over a map, where a shadow alone is lost in the dark. */
+  raised: '#FFFFFF',
   /** Behind a photo that has not loaded, and a disabled button's fill. */
   placeholder: '#E5E5EA',
   text: '#2A2A2A',
@@ -36,6 +38,7 @@ const dark: Palette = {
   ...light,
   page: '#2A2A2A',
   card: '#222222',
+  raised: '#3F3F42',
   placeholder: '#3A3A3C',
   text: '#D5D5D5',
   soft: '#B0B0B0',

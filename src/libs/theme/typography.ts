@@ -1,7 +1,10 @@
-import type { TextStyle } from 'react-native';
-import { iOSUIKit, systemWeights } from 'react-native-typography';
+import { Platform, type TextStyle } from 'react-native';
+import { iOSUIKit, systemWeights, webWeights } from 'react-native-typography';
 
-const { semibold, bold } = systemWeights;
+const { bold } = systemWeights;
+// Roboto has no semibold: Android takes medium for it, but a browser takes bold.
+const semibold =
+  Platform.OS === 'web' ? webWeights.medium : systemWeights.semibold;
 
 export const TYPE = {
   headline: { ...bold, fontSize: 26, lineHeight: 32 },

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { SaleSearch } from '#domain/api/sales';
 import { canShowMap } from '../../components/map/can-show-map';
+import { serverNow } from '../../libs/clock/server-clock';
 import { useIsWide } from '../../libs/hooks/useIsWide';
+import { newAmong } from '../../libs/new-sales/useNewCount';
 import { themedStyles } from '../../libs/theme/theme';
 import { ArrivalsPill } from './ArrivalsPill';
 import { Drawer, useDrawer } from './Drawer';
@@ -33,12 +35,20 @@ export function NearbySales({ search }: { search: SaleSearch }) {
     release();
   }
 
+  function changeOnlyNew(isOn: boolean) {
+    const newPins = newAmong(shown.allPins, serverNow());
+    if (isOn && newPins.length > 0) {
+      camera.show([search, ...newPins]);
+    }
+    setOnlyNew(isOn);
+  }
+
   const controls = (
     <>
       <QuickFilters
         pins={shown.allPins}
         onlyNew={onlyNew}
-        onOnlyNewChange={setOnlyNew}
+        onOnlyNewChange={changeOnlyNew}
       />
       <ArrivalsPill arrivals={arrivals} onPress={showArrivals} />
     </>

@@ -24,9 +24,12 @@ import type { Viewport } from '../../types/map.types';
 import { clusterPins, type Spot } from './clusters';
 import { SpotMarker } from './SpotMarker';
 import { SpotSheet } from './SpotSheet';
-import type { Camera } from './useCamera';
+import { diagonalOf, type Camera } from './useCamera';
 
-/** How far the map must be panned, as a share of its width, to offer a search. */
+/**
+ * How far the map must be panned, as a share of its diagonal, to offer a
+ * search. Lowering the drawer shifts the view's centre by a little less.
+ */
 const PAN_SHARE = 0.2;
 
 interface Props {
@@ -39,11 +42,7 @@ interface Props {
 }
 
 function isPannedFrom(point: Point, { centre, bounds }: Viewport): boolean {
-  const width = metresBetween(
-    { ...centre, lng: bounds.west },
-    { ...centre, lng: bounds.east },
-  );
-  return metresBetween(point, centre) > width * PAN_SHARE;
+  return metresBetween(point, centre) > diagonalOf(bounds) * PAN_SHARE;
 }
 
 export function SalesMap({ pins, search, camera, covered, children }: Props) {

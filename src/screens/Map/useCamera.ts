@@ -14,20 +14,23 @@ import { useSaleCards } from '../../libs/search/useNearbySales';
 import { areaSearched } from '../../libs/search/whereabouts';
 
 /** The map opens on this many of the nearest sales. */
-const SALES_IN_FIRST_VIEW = 12;
+const SALES_IN_FIRST_VIEW = 7;
 const MARGIN_SHARE = 0.12;
 const CLOSE_MARGIN_M = 40;
+
+export function diagonalOf({ west, south, east, north }: Bounds): number {
+  return metresBetween({ lat: south, lng: west }, { lat: north, lng: east });
+}
 
 function framing(
   points: Point[],
   leastMarginM: number = BLUR_METRES.circleRadius,
 ): Bounds {
   const bounds = boundsOf(points);
-  const diagonal = metresBetween(
-    { lat: bounds.south, lng: bounds.west },
-    { lat: bounds.north, lng: bounds.east },
+  return growBounds(
+    bounds,
+    Math.max(diagonalOf(bounds) * MARGIN_SHARE, leastMarginM),
   );
-  return growBounds(bounds, Math.max(diagonal * MARGIN_SHARE, leastMarginM));
 }
 
 /**

@@ -1,0 +1,2 @@
+// A phone has all its code at hand. The browser's twin fetches this later.
+export { FilterForm } from './FilterForm';
