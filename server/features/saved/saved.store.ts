@@ -42,8 +42,9 @@ export function findSalesToVisit(
   now: number,
 ): Promise<SaleRow[]> {
   const visited = db('visits').select('saleId').where({ userId: viewer.id });
+  // Asked for `active` ones, SQLite would start from every sale that is.
   return findSaved(db, viewer, 'sale')
-    .where('sales.status', 'active')
+    .whereNotIn('sales.status', ['draft', 'ended'])
     .where('sales.endsAt', '>', now)
     .whereNotIn('sales.id', visited);
 }

@@ -29,7 +29,7 @@ export interface ItemRow {
 
 /** One way to find an unsold item, with all that a search tests. */
 export interface ItemTermRow extends Pick<ItemRow, 'priceCents' | 'category'> {
-  /** The first letters of a keyword. Every item also has the empty term. */
+  /** A keyword's first letter, or first three. All items have the empty term. */
   term: string;
   /** A band of latitude. */
   cell: number;

@@ -14,6 +14,8 @@ const MAX_KEYWORDS_LENGTH = 600;
 export const EVERY_ITEM = '';
 
 const termOf = (keyword: string) => keyword.slice(0, TERM_LENGTH);
+/** The term for a word that has only just been begun. */
+const initialOf = (keyword: string) => keyword.charAt(0);
 
 export const cellOf = (lat: number) => Math.floor(lat * CELLS_PER_DEGREE);
 
@@ -41,15 +43,19 @@ export function termRowsOf(item: ItemRow): ItemTermRow[] {
     keywords: ` ${keywords.join(' ').slice(0, MAX_KEYWORDS_LENGTH)} `,
     itemId: item.id,
   };
-  const terms = uniq([EVERY_ITEM, ...keywords.map(termOf)]);
+  const terms = uniq([
+    EVERY_ITEM,
+    ...keywords.map(initialOf),
+    ...keywords.map(termOf),
+  ]);
   return terms.map(term => ({ term, ...entry }));
 }
 
 /** A term that every match has. The longest word is likely to be the rarest. */
 export function termFor({ stems, last }: SearchPhrase): string {
-  const lastHasOneTerm =
+  const hasOneTerm =
     last.start.length >= TERM_LENGTH &&
     termOf(last.start) === termOf(last.stem);
-  const words = lastHasOneTerm ? [last.stem, ...stems] : stems;
-  return termOf(maxBy(words, word => word.length) ?? EVERY_ITEM);
+  const lastWord = hasOneTerm ? last.stem : initialOf(last.stem);
+  return termOf(maxBy([lastWord, ...stems], word => word.length));
 }
