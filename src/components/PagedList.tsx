@@ -33,7 +33,6 @@ export function PagedList<Row extends { id: string }>({
       {rows => (
         <FlatList
           {...columns}
-          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           data={rows}
           renderItem={({ item }) => renderRow(item)}

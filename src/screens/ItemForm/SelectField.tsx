@@ -59,7 +59,7 @@ export function SelectField<Value extends string>({
         doneText={t('posting.done')}
         useNativeAndroidPickerStyle={false}
         fixAndroidTouchableBug
-        pickerProps={{ 'aria-label': label, prompt: label }}
+        pickerProps={{ accessibilityLabel: label, prompt: label }}
         touchableWrapperProps={{
           role: 'combobox',
           accessibilityLabel: label,

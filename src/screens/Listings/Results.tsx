@@ -64,6 +64,8 @@ export const Results = memo(function ResultsView({ centre, words }: Props) {
   );
   return (
     <ItemGrid
+      // A new search starts from the top.
+      key={JSON.stringify(query)}
       wide
       query={items}
       empty={<NoItems isFiltered={isFiltered} isSearch={words !== ''} />}
