@@ -1,9 +1,4 @@
-import {
-  get,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-} from 'react-hook-form';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '../../services/api-error';
 import { t } from '../i18n/i18n';
 
@@ -25,7 +20,7 @@ export function showOnForm<Values extends FieldValues>(
 ): void {
   const fields = (error instanceof ApiError && error.fields) || {};
   const onForm = Object.entries(fields).filter(
-    ([name]) => get(form.getValues(), name) !== undefined,
+    ([name]) => form.getValues(name as Path<Values>) !== undefined,
   );
   for (const [name, message] of onForm) {
     form.setError(name as Path<Values>, { message });
