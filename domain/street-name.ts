@@ -24,7 +24,7 @@ export const LIKENESSES = ['same', 'typo', 'partial', 'partialTypo'] as const;
 export type Likeness = (typeof LIKENESSES)[number];
 
 /** Elm and Elk, or K and L, are different streets and not slips of a finger. */
-const SHORTEST_WORD_WITH_TYPOS = 4;
+const SHORTEST_NAME_WITH_TYPOS = 4;
 
 const isQualifier = (word: string) =>
   STREET_TYPES.has(word) || DIRECTIONS.has(word);
@@ -72,17 +72,22 @@ export const streetName = (foldedWords: string[]) =>
 export const parseStreetName = (written: string) =>
   streetName(wordsOf(written));
 
-/**
- * The forms of a real name to compare typing with. Müller is typed Muller or
- * Mueller, and a typo in Seven Mile shows only while Seven is still a word.
- */
+/** From how a map writes a name to how else people type it. */
+const OTHER_FORMS: [RegExp, string][] = [
+  [/[äöü]/gi, '$&e'],
+  [/^.*\bcounty (?:road |rd )?(?=\d)/i, 'County Road '],
+  [/^\w+ (?:highway|hwy|route|rte) (?=\d)/i, 'Highway '],
+  [/^\w+ (?:highway|hwy|route|rte) (?=\d)/i, 'Route '],
+];
+
+/** The forms of a real name to compare typing with. */
 export function spellingsOf(written: string): StreetName[] {
-  const spelledOut = written.replace(/[äöü]/gi, '$&e');
-  const names = [
-    parseStreetName(written),
-    parseStreetName(spelledOut),
-    nameOf(wordsOf(written)),
-  ];
+  const forms = OTHER_FORMS.map(([pattern, form]) =>
+    written.replace(pattern, form),
+  );
+  const names = [...new Set([written, ...forms])].map(parseStreetName);
+  // A typo in Seven Mile Lane shows only while Seven is still a word.
+  names.push(nameOf(wordsOf(written)));
   return [...new Map(names.map(name => [name.key, name])).values()];
 }
 
@@ -115,16 +120,18 @@ function wordAt(words: string[], place: number): string {
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
 export function isOneTypoFrom(
-  typed: string,
-  real: string,
-  realWords: string[],
+  typed: StreetName,
+  real: StreetName,
+  part: 'key' | 'properKey',
 ): boolean {
-  const place = placeOfTypo(typed, real);
-  return (
-    place >= 0 &&
-    digitsOf(typed) === digitsOf(real) &&
-    wordAt(realWords, place).length >= SHORTEST_WORD_WITH_TYPOS
-  );
+  const place = placeOfTypo(typed[part], real[part]);
+  if (place < 0 || digitsOf(typed[part]) !== digitsOf(real[part])) {
+    return false;
+  }
+  const word = wordAt(part === 'key' ? real.words : real.proper, place);
+  return word === real.properKey
+    ? word.length >= SHORTEST_NAME_WITH_TYPOS
+    : word.length > 1;
 }
 
 /**
@@ -135,7 +142,7 @@ export function likeness(typed: StreetName, real: StreetName): Likeness | null {
   if (typed.key === real.key) {
     return 'same';
   }
-  if (isOneTypoFrom(typed.key, real.key, real.words)) {
+  if (isOneTypoFrom(typed, real, 'key')) {
     return 'typo';
   }
   if (!typed.qualifiers.every(word => real.qualifiers.includes(word))) {
@@ -144,7 +151,5 @@ export function likeness(typed: StreetName, real: StreetName): Likeness | null {
   if (typed.properKey === real.properKey) {
     return 'partial';
   }
-  return isOneTypoFrom(typed.properKey, real.properKey, real.proper)
-    ? 'partialTypo'
-    : null;
+  return isOneTypoFrom(typed, real, 'properKey') ? 'partialTypo' : null;
 }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { mentionsAddress, readStreet } from './street';
-import { likeness, parseStreetName as named } from './street-name';
+import { buildingNumbers } from './street-number';
+import { likeness, parseStreetName as named, spellingsOf } from './street-name';
 
 const readings = (typed, towns) =>
   readStreet(typed, towns).map(({ number, name }) => [number, name.key]);
@@ -17,6 +18,8 @@ describe('reading a street line', () => {
     ['Unit C, 6707 Baythorne Rd', '6707', 'Baythorne Road'],
     ['6707 Baythorne Rd, Baltimore, MD 21209', '6707', 'Baythorne Road'],
     ['6707 Baythorne Rd Baltimore MD', '6707', 'Baythorne Road'],
+    ['6707 Baythorne Rd 204', '6707', 'Baythorne Road'],
+    ['4202 Brookside Oaks Maryland', '4202', 'Brookside Oaks'],
     ['8024 B Rider Ave', '8024b', 'Rider Avenue'],
     ['8024-b Rider Ave', '8024b', 'Rider Avenue'],
     ['12 B St', '12', 'B Street'],
@@ -66,6 +69,7 @@ describe('comparing names', () => {
     ['Green Spring Ave', 'Greenspring Avenue', 'same'],
     ['Hunt Drve', 'Hunt Drive', 'typo'],
     ['Baytohrne Rd', 'Baythorne Road', 'typo'],
+    ['Mill Rub Cir', 'Mill Run Circle', 'typo'],
     ['Joppa Rd', 'West Joppa Road', 'partial'],
     ['S Ridgeway Ave', 'Ridgeway Avenue South', 'partial'],
     ['Bathorne', 'Baythorne Road', 'partialTypo'],
@@ -77,6 +81,25 @@ describe('comparing names', () => {
   ])('%j against %j is %s', (typed, real, expected) => {
     expect(likeness(named(typed), named(real))).toBe(expected);
   });
+});
+
+test.each([
+  ['Co Rd 9', 'Example County 9'],
+  ['Hwy 82 W', 'US Highway 82 West'],
+  ['Route 14', 'State Hwy 14'],
+  ['Muellerstr.', 'Müllerstraße'],
+])('%j is a spelling of %j', (typed, real) => {
+  expect(spellingsOf(real)).toContainEqual(named(typed));
+});
+
+test.each([
+  ['US', '12b', ['12b', '12']],
+  ['US', '12-14', ['12-14', '12']],
+  ['US', '37-62', ['37-62', '3762']],
+  ['CA', '12-345', ['12-345', '345']],
+  ['DE', '12/3', ['12/3', '12']],
+])('in %s, number %s may be mapped as %j', (country, number, mapped) => {
+  expect(buildingNumbers(number, country)).toEqual(mapped);
 });
 
 describe('finding an address in public text', () => {

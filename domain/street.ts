@@ -7,9 +7,14 @@ export interface StreetReading {
   /** As `parseHouseNumber` spells it: "12", "12b", "37-12". */
   number: string | null;
   name: StreetName;
-  /** Whether its last words were taken for a town, a state or a unit. */
-  isCutShort: boolean;
+  ending: Ending;
 }
+
+/**
+ * Whether last words were dropped as a town, a state or a unit: none were, they
+ * look like one, or it is a guess that only the very same name can bear out.
+ */
+export type Ending = 'whole' | 'likely' | 'guessed';
 
 interface Parts {
   number: string | null;
@@ -24,6 +29,12 @@ const UNIT = new RegExp(
 );
 const HASH_UNIT = /# ?[a-z\d]+(?: ?-)?/g;
 const NUMBER_WORD = /\b(?:no|nr|number)\.? ?(?=\d)/g;
+
+/** In County Road 40, the 40 is not a unit. */
+const NUMBERED_ROAD = /^(?:co|county|state|us|farm|highway|hwy|route|rte?)$/;
+
+/** Enough for any real address; a line of nothing but numbers has hundreds. */
+const MAX_READINGS = 16;
 
 const DIGITS = '\\d+(?: ?[-/] ?\\d+)?';
 const JOINED = `${DIGITS}(?: 1/2| ?(?:bis|ter)|-?[a-z])?`;
@@ -74,33 +85,46 @@ function splitNumber(line: string): Parts[] {
     : [nameAlone, ...numberAfterName(line)];
 }
 
-/** Whether a town, a state or a bare unit can start at `cut`. */
-function canEndAt(words: string[], cut: number, towns: string[]): boolean {
+/** Null if the street's name cannot end before `cut`. */
+function endingAt(
+  words: string[],
+  cut: number,
+  towns: string[],
+): Ending | null {
   const rest = words.slice(cut);
   const tail = `${rest.join(' ')} `;
   const town = towns.find(name => tail.startsWith(`${name} `));
   if (town) {
     // Connecticut and Wyoming are spelled like Court and Way.
     const [next = ''] = wordsOf(tail.slice(town.length));
-    return !STREET_TYPES.has(next) || next === 'ct' || next === 'wy';
+    const isState = next === 'ct' || next === 'wy';
+    return STREET_TYPES.has(next) && !isState ? null : 'likely';
+  }
+  const [first = ''] = rest;
+  if (DIRECTIONS.has(first) || rest.some(word => STREET_TYPES.has(word))) {
+    return null;
+  }
+  if (/^\d{1,4}$/.test(first)) {
+    return words.some(word => NUMBERED_ROAD.test(word)) ? null : 'guessed';
   }
   const [last = ''] = words
     .slice(1, cut)
     .filter(word => !DIRECTIONS.has(word))
     .slice(-1);
-  const [first = ''] = rest;
-  const continuesName =
-    DIRECTIONS.has(first) ||
-    /^\d{1,4}$/.test(first) ||
-    rest.some(word => STREET_TYPES.has(word));
-  return STREET_TYPES.has(last) && !continuesName;
+  return STREET_TYPES.has(last) ? 'likely' : 'guessed';
 }
 
-function withoutTail({ number, words }: Parts, towns: string[]): Parts[] {
+function withoutTail(
+  { number, words }: Parts,
+  towns: string[],
+): StreetReading[] {
   return words
-    .map((_word, cut) => cut)
-    .filter(cut => cut > 0 && canEndAt(words, cut, towns))
-    .map(cut => ({ number, words: words.slice(0, cut) }))
+    .flatMap((_word, cut) => {
+      const ending = cut > 0 ? endingAt(words, cut, towns) : null;
+      return ending
+        ? [{ number, name: streetName(words.slice(0, cut)), ending }]
+        : [];
+    })
     .reverse();
 }
 
@@ -116,15 +140,17 @@ export function readStreet(
   const line = foldAddress(typed)
     .replace(/\s+/g, ' ')
     .replace(/(\d)([a-z]{4})/g, '$1 $2');
-  const whole = splitNumber(withoutUnits(line));
+  const splits = splitNumber(withoutUnits(line)).filter(
+    ({ words }) => words.length > 0,
+  );
   const townNames = towns.map(town => wordsOf(town).join(' '));
-  return [...whole, ...whole.flatMap(parts => withoutTail(parts, townNames))]
-    .filter(({ words }) => words.length > 0)
-    .map(parts => ({
-      number: parts.number,
-      name: streetName(parts.words),
-      isCutShort: !whole.includes(parts),
-    }));
+  const whole = splits.map(({ number, words }): StreetReading => ({
+    number,
+    name: streetName(words),
+    ending: 'whole',
+  }));
+  const cutShort = splits.flatMap(parts => withoutTail(parts, townNames));
+  return [...whole, ...cutShort].slice(0, MAX_READINGS);
 }
 
 /** The line without its unit or a town after a comma, for a stricter geocoder. */
@@ -145,12 +171,14 @@ function mentions(words: string[], { number, name }: StreetReading): boolean {
   const digits: string[] = number?.match(/\d+/g) ?? [];
   const isNumber = (word: string) =>
     digits.includes(word.replace(/[a-z]$/, ''));
-  const { proper, properKey } = name;
   const reach = WORDS_BETWEEN_NUMBER_AND_NAME + 1;
 
   const namedBetween = (start: number, end: number) => {
-    const written = streetName(words.slice(start, end)).properKey;
-    return written === properKey || isOneTypoFrom(written, properKey, proper);
+    const written = streetName(words.slice(start, end));
+    return (
+      written.properKey === name.properKey ||
+      isOneTypoFrom(written, name, 'properKey')
+    );
   };
   const namedBeside = (place: number) => {
     for (let gap = 0; gap < reach; gap += 1) {

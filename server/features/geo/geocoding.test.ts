@@ -134,6 +134,7 @@ describe('in the United States', () => {
     ['15 Main St', 'street', 'a place between the houses opposite'],
     ['50 Main St', 'street', 'a place in a wide gap'],
     ['3 Faraway Rd', 'postal', 'a distant town'],
+    ['10 Main Garth', 'postal', 'Main Street'],
     ['10 Main Ave', 'postal', 'Main Street'],
     ['5 W Lake Ave', 'postal', 'East Lake Avenue'],
     ['7 Wengate', 'postal', 'one of two streets that both fit'],

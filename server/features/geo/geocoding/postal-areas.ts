@@ -7,7 +7,7 @@ import type { Region } from '../../../region/region.store';
 const NEIGHBOUR_GAP_M = 2000;
 
 /** How far a district is taken to reach when only its centre is known. */
-const USUAL_RADIUS_M = 2000;
+const USUAL_RADIUS_M = 4000;
 
 const overlap = (a: Bounds, b: Bounds) =>
   a.west <= b.east &&

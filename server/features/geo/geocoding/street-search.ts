@@ -1,6 +1,6 @@
 import { metresBetween } from '#domain/geo';
 import { districtOf } from '#domain/postal-code';
-import { readStreet, type StreetReading } from '#domain/street';
+import { readStreet, type Ending, type StreetReading } from '#domain/street';
 import { likeness, type Likeness } from '#domain/street-name';
 import { buildingNumbers } from '#domain/street-number';
 import { wordsOf } from '#domain/street-words';
@@ -30,10 +30,17 @@ const DOUBT: Record<'inDistrict' | 'nextDoor', Record<Likeness, number>> = {
   inDistrict: { same: 0, partial: 10, typo: 30, partialTypo: 40 },
   nextDoor: { same: 20, partial: 50, typo: 60, partialTypo: Infinity },
 };
-const DOUBT_OF_DROPPED_WORDS = 100;
+const DOUBT_OF_ENDING: Record<Ending, number> = {
+  whole: 0,
+  likely: 100,
+  guessed: 200,
+};
 
 /** In "12 W Lake Avenue", W is no flat of a house on East Lake Avenue. */
 const ENDS_IN_DIRECTION = /\d[nsewo]$/;
+
+const isFarFetched = ({ number, ending }: StreetReading) =>
+  ending === 'guessed' || ENDS_IN_DIRECTION.test(number ?? '');
 
 function doubtOf(
   reading: StreetReading,
@@ -41,14 +48,11 @@ function doubtOf(
   district: string,
 ) {
   const fit = likeness(reading.name, stretch.spelling);
-  if (
-    !fit ||
-    (fit !== 'same' && ENDS_IN_DIRECTION.test(reading.number ?? ''))
-  ) {
+  if (!fit || (fit !== 'same' && isFarFetched(reading))) {
     return Infinity;
   }
   const place = stretch.district === district ? 'inDistrict' : 'nextDoor';
-  return DOUBT[place][fit] + (reading.isCutShort ? DOUBT_OF_DROPPED_WORDS : 0);
+  return DOUBT[place][fit] + DOUBT_OF_ENDING[reading.ending];
 }
 
 function bestMatches(regions: Region[], query: AddressQuery): Match[] {
