@@ -73,9 +73,16 @@ function describe({
   hasMap,
   hasRoads,
 }: RegionSummary) {
-  const counts = Object.entries({ streets, houses, 'address ranges': ranges })
+  const counts = Object.entries({
+    street: streets,
+    house: houses,
+    'address range': ranges,
+  })
     .filter(([, count]) => count > 0)
-    .map(([things, count]) => `${count.toLocaleString('en-US')} ${things}`);
+    .map(
+      ([thing, count]) =>
+        `${count.toLocaleString('en-US')} ${thing}${count > 1 ? 's' : ''}`,
+    );
   return [...counts, hasMap && 'map', hasRoads && 'drive times']
     .filter(Boolean)
     .join(', ');

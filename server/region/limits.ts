@@ -6,5 +6,5 @@ export const MAX_NODES = 30_000_000;
 
 export const tooLarge = (finding: string) =>
   new OperatorError(
-    `${finding}, which is more than one region can hold. Import a part of it with --near POSTAL --km 50, or with --bbox WEST,SOUTH,EAST,NORTH.`,
+    `${finding}, which is more than one region can hold. Take a part of it with region import --near POSTAL --km 50 or --bbox WEST,SOUTH,EAST,NORTH, or cut the file with osmium extract.`,
   );

@@ -21,7 +21,12 @@ export function sketchExtract(origin) {
       spots.map(spot => node(spot)),
       tags,
     );
-  const elements = () => Object.values(lists).flat();
+
+  async function save(server, name = 'sketch') {
+    const file = join(server.context.settings.DATA_DIR, `${name}.osm.pbf`);
+    await writePbf(file, Object.values(lists).flat());
+    return file;
+  }
 
   return {
     at,
@@ -37,14 +42,10 @@ export function sketchExtract(origin) {
         'addr:postcode': postcode,
         'addr:city': city,
       }),
-    async importInto({ context: { settings } }, name = 'sketch') {
-      const file = join(settings.DATA_DIR, `${name}.osm.pbf`);
-      await writePbf(file, elements());
-      return importRegion({
-        file,
-        dataDir: settings.DATA_DIR,
-        country: settings.COUNTRY,
-      });
+    save,
+    async importInto(server, name = undefined) {
+      const { DATA_DIR: dataDir, COUNTRY: country } = server.context.settings;
+      return importRegion({ file: await save(server, name), dataDir, country });
     },
   };
 }
