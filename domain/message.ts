@@ -1,24 +1,11 @@
 import * as z from 'zod';
-import {
-  idSchema,
-  latitudeSchema,
-  longitudeSchema,
-  timestampSchema,
-} from './fields';
+import { idSchema, timestampSchema } from './fields';
 import { TEXT_LENGTH } from './limits';
 import { photoUrlSchema } from './photo';
+import { saleLocationSchema } from './sale';
 import { paragraphsSchema } from './text';
 
 export const messageKindSchema = z.enum(['text', 'photo', 'address']);
-
-export const sharedAddressSchema = z.object({
-  street: z.string(),
-  town: z.string(),
-  postalCode: z.string(),
-  exactLat: latitudeSchema,
-  exactLng: longitudeSchema,
-  pinApproximate: z.boolean(),
-});
 
 export const messageSchema = z.object({
   id: idSchema,
@@ -28,7 +15,7 @@ export const messageSchema = z.object({
   body: z.string(),
   photoUrl: photoUrlSchema.optional(),
   saleId: idSchema.optional().describe('The sale whose address was shared'),
-  address: sharedAddressSchema
+  address: saleLocationSchema
     .optional()
     .describe('Present for as long as the reader may see it'),
   masked: z.boolean().describe('Contact details were taken out of the body'),
@@ -47,4 +34,3 @@ export const newMessageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 export type MessageKind = Message['kind'];
 export type NewMessage = z.infer<typeof newMessageSchema>;
-export type SharedAddress = z.infer<typeof sharedAddressSchema>;

@@ -14,7 +14,7 @@ const datesSchema = z
   .array(z.object({ start: timestampSchema, end: timestampSchema }))
   .describe("In order, with the sale's own offset");
 
-const saleLocationSchema = z.object({
+export const saleLocationSchema = z.object({
   addressBlurred: z.boolean().describe('Whether the public sees only a circle'),
   blurLat: latitudeSchema,
   blurLng: longitudeSchema,

@@ -11,6 +11,7 @@ export async function openSocket(server, user = undefined, options = {}) {
   const untaken = [];
   const closed = new Promise(resolve => socket.once('close', resolve));
 
+  socket.setMaxListeners(Infinity);
   socket.on('message', data => {
     const frame = JSON.parse(data);
     deepStrictEqual(frame, serverFrameSchema.parse(frame));

@@ -1,9 +1,6 @@
 import { toTimestamp } from '#domain/fields';
-import {
-  sharedAddressSchema,
-  type Message,
-  type SharedAddress,
-} from '#domain/message';
+import type { Message } from '#domain/message';
+import type { SaleLocation } from '#domain/sale';
 import { memoize, pick } from 'es-toolkit';
 import type { Context } from '../../platform/context';
 import type { MessageRow } from '../../platform/tables/messaging';
@@ -19,7 +16,7 @@ async function findSharedAddress(
   viewer: Member,
   threadId: string,
   saleId: string,
-): Promise<SharedAddress | undefined> {
+): Promise<SaleLocation | undefined> {
   const { db, clock } = context;
   const thread = await getOwnThread(db, viewer.id, threadId);
   const sale = await db('sales')
@@ -41,7 +38,7 @@ async function findSharedAddress(
     audience === 'grantee' && isItemForSale ? 'collector' : audience,
     clock.now(),
   );
-  return sharedAddressSchema.safeParse(location).data;
+  return location.street === undefined ? undefined : location;
 }
 
 /** Shows the messages of one thread, and looks each address up only once. */

@@ -1,32 +1,44 @@
+import Navigate from '@material-design-icons/svg/filled/near_me.svg';
 import Pin from '@material-design-icons/svg/filled/place.svg';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Message } from '#domain/message';
+import { addressOf, destinationOf } from '#domain/trip';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { FactRow } from '../../components/FactRow';
+import { copyAddress } from '../../libs/sale/sharing';
 import { RADIUS } from '../../libs/theme/measures';
 import { themedStyles } from '../../libs/theme/theme';
+import { openDirections } from '../../services/directions.service';
 
 /** Without a message, the card is still on its way. */
 export function AddressCard({ message }: { message?: Message }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const address = message?.address;
+  const location = message?.address;
+  const address = location && addressOf(location);
+  const destination = location && destinationOf(location);
+
   return (
     <View style={styles.card}>
-      <FactRow
-        icon={Pin}
-        label={t('chat.address.title')}
-        value={address?.street}
-      >
-        {message && (
-          <AppText tone="soft">
-            {address
-              ? `${address.town} ${address.postalCode}`
-              : t('chat.address.withdrawn')}
-          </AppText>
+      <FactRow icon={Pin} label={t('chat.address.title')} value={address ?? ''}>
+        {message && !address && (
+          <AppText tone="soft">{t('chat.address.withdrawn')}</AppText>
         )}
       </FactRow>
+      {address && destination ? (
+        <Button
+          compact
+          icon={Navigate}
+          label={t('chat.address.directions')}
+          onPress={async () => {
+            if (!(await openDirections(destination))) {
+              await copyAddress(address);
+            }
+          }}
+        />
+      ) : null}
     </View>
   );
 }

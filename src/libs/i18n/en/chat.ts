@@ -62,6 +62,7 @@ export const chat = {
   address: {
     share: 'Share exact address',
     title: 'Exact address',
+    directions: 'Directions',
     withdrawn: 'This address is no longer shared.',
   },
   notifications: {
