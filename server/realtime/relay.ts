@@ -90,7 +90,7 @@ export async function relay(hub: Hub, event: LiveEvent): Promise<unknown> {
     }
     case 'reports:changed':
       return sendToAll(hub.all().filter(isModerator), event);
-    case 'block:changed':
+    case 'visibility:changed':
       return sendToAll(hub.of(...event.userIds), { type: 'resync' });
     case 'account:changed':
       return recheckThenSend(hub, hub.of(event.userId), { type: event.type });

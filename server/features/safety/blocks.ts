@@ -30,7 +30,7 @@ export const findIdsBlockedBy = (db: Knex, blockerId: string) =>
 
 async function announceChange({ db, bus }: Context, userIds: string[]) {
   await reviseMarks(db, ...userIds);
-  await bus.publish(db, { type: 'block:changed', userIds });
+  await bus.publish(db, { type: 'visibility:changed', userIds });
 }
 
 export function block(outer: Context, blockerId: string, blockedId: string) {

@@ -6,6 +6,7 @@ import type { News } from '../../platform/tables/messaging';
 import type { Moderation, ReportRow } from '../../platform/tables/safety';
 import type { Member } from '../../policy/viewer';
 import { findMessage } from '../messaging/messages.store';
+import { getOwnThread } from '../messaging/threads.store';
 import { notify } from '../notifications/notifications.service';
 import { announceSale, announceSalesOf } from '../sales/sale-events';
 import { cancelTimedReveals } from '../sales/sales.service';
@@ -35,26 +36,38 @@ export async function moderate(
   }
 }
 
+async function threadOf({ db }: Context, report: ReportRow) {
+  const { targetType, targetId, ownerId } = report;
+  const message = targetType === 'message' && (await findMessage(db, targetId));
+  return message ? getOwnThread(db, ownerId, message.threadId) : null;
+}
+
 async function announceTarget(context: Context, report: ReportRow) {
+  const { db, bus } = context;
   const { targetType, targetId } = report;
-  const sale = targetType === 'sale' && (await lockSale(context.db, targetId));
+  const sale = targetType === 'sale' && (await lockSale(db, targetId));
+  const thread = await threadOf(context, report);
   if (sale) {
     await announceSale(context, sale);
+  } else if (thread) {
+    const userIds = [thread.buyerId, thread.sellerId];
+    await bus.publish(db, { type: 'visibility:changed', userIds });
   } else if (targetType === 'user') {
     await announceSalesOf(context, targetId);
   }
 }
 
 async function whereOwnerFinds(
-  { db }: Context,
-  { targetType, targetId, ownerId }: ReportRow,
+  context: Context,
+  report: ReportRow,
 ): Promise<Pick<News, 'refType' | 'refId'>> {
+  const { targetType, targetId, ownerId } = report;
   if (targetType === 'sale' || targetType === 'item') {
     return { refType: targetType, refId: targetId };
   }
-  const message = targetType === 'message' && (await findMessage(db, targetId));
-  return message
-    ? { refType: 'thread', refId: message.threadId }
+  const thread = await threadOf(context, report);
+  return thread
+    ? { refType: 'thread', refId: thread.id }
     : { refType: 'seller', refId: ownerId };
 }
 

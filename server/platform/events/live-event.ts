@@ -25,7 +25,8 @@ export type LiveEvent =
   | { type: 'notifications:read'; userId: string }
   /** Any process may carry on with it. */
   | { type: 'broadcast:unfinished' }
-  | { type: 'block:changed'; userIds: string[] }
+  /** A block or a ruling changed what these users may see. */
+  | { type: 'visibility:changed'; userIds: string[] }
   | { type: 'reports:changed' }
   /** Some of the user's sessions ended, or their role or status changed. */
   | { type: 'account:changed'; userId: string }
