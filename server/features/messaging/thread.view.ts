@@ -31,6 +31,7 @@ function whyClosed({ subject, other, isOtherBlocked }: Surroundings) {
 function present(viewer: Member, row: ThreadRow, around: Surroundings): Thread {
   const { subject, other, latest } = around;
   const closed = whyClosed(around);
+  const canWrite = viewer.status === 'active' && !closed;
   return {
     ...pick(row, ['id', 'subjectType', 'subjectId']),
     participantIds: [row.buyerId, row.sellerId],
@@ -45,7 +46,7 @@ function present(viewer: Member, row: ThreadRow, around: Surroundings): Thread {
     },
     closed,
     canShareAddress:
-      viewer.id === row.sellerId && !closed && Boolean(subject?.addressSaleId),
+      viewer.id === row.sellerId && canWrite && Boolean(subject?.addressSaleId),
   };
 }
 

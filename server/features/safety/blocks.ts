@@ -1,16 +1,26 @@
 import type { Page, PageQuery } from '#domain/api/parameters';
+import { DAY_MS } from '#domain/units';
 import type { PublicUser } from '#domain/user';
 import type { Knex } from 'knex';
 import { inTransaction, type Context } from '../../platform/context';
 import { takeTurn } from '../../platform/database/dialect';
 import { invalid, notFound } from '../../platform/errors';
 import { newestFirst } from '../../platform/paging';
+import { spendQuota, type Quota } from '../../platform/quota';
 import type { UserRow } from '../../platform/tables/accounts';
 import { revokeGrantsTo } from '../../policy/address';
 import type { Member } from '../../policy/viewer';
 import { reviseMarks } from '../../policy/viewer-marks';
 import { notBlocked } from '../../policy/visibility';
 import { toPublicUser } from '../accounts/user.view';
+
+/** Each change makes the other's app fetch again. Blocking is never refused. */
+const UNBLOCKS: Quota = {
+  name: 'unblocks',
+  max: 100,
+  windowMs: DAY_MS,
+  message: 'You have unblocked many people today. Try again tomorrow.',
+};
 
 /** Held to block and to send, so that no address slips past a block under way. */
 export const pairLockName = (...userIds: [string, string]) =>
@@ -56,6 +66,7 @@ export function block(outer: Context, blockerId: string, blockedId: string) {
 export function unblock(outer: Context, blockerId: string, blockedId: string) {
   return inTransaction(outer, async context => {
     if (await context.db('blocks').where({ blockerId, blockedId }).delete()) {
+      await spendQuota(context, UNBLOCKS, blockerId);
       await announceChange(context, [blockerId, blockedId]);
     }
   });

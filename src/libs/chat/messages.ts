@@ -2,10 +2,12 @@ import { messagingApi } from '#domain/api/messaging';
 import type { Message, NewMessage } from '#domain/message';
 import { removeKeptPhoto } from '../../services/photo-files.service';
 import { sendAndAwaitAck } from '../../services/socket.service';
+import { showToast } from '../feedback/toast';
 import { defineWrite, type QueuedWrite } from '../outbox/outbox';
 import { uploadKeptPhoto } from '../posting/upload-photo';
 import { pagedQuery, refreshCalls } from '../queries/api-queries';
 import { addToNewestFirst } from '../queries/newest-first';
+import { describeError } from '../utils/error.utils';
 
 export interface OutgoingMessage extends Omit<NewMessage, 'id' | 'photoUrl'> {
   /** A kept photo, uploaded when the message's turn comes. */
@@ -43,6 +45,17 @@ export const outgoingMessages = defineWrite<OutgoingMessage>({
     await discardMessage({ id, payload });
   },
 });
+
+/** False, after saying so, if the device could not store it. */
+export async function queueMessage(message: OutgoingMessage): Promise<boolean> {
+  try {
+    await outgoingMessages.enqueue(message);
+    return true;
+  } catch (error) {
+    showToast(describeError(error));
+    return false;
+  }
+}
 
 /** The write goes first, so that none is ever left without its photo. */
 export async function discardMessage({

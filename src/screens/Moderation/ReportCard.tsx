@@ -30,7 +30,7 @@ export function ReportCard({ report }: { report: QueuedReport }) {
           )}
         </AppText>
         <AppText variant="hint" tone="soft">
-          {joinFacts(t('safety.moderation.by', { name }), when)}
+          {joinFacts(t('safety.moderation.owner', { name }), when)}
         </AppText>
         {standing ? (
           <AppText variant="hintStrong" tone="brandText">

@@ -16,7 +16,7 @@ import { useUser } from '../../libs/session/session';
 import type { StackProps } from '../../types/navigation.types';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { SubjectLink } from './SubjectLink';
+import { SubjectBar } from './SubjectBar';
 import { ThreadMenu } from './ThreadMenu';
 
 export function ThreadScreen({ route }: StackProps<'Thread'>) {
@@ -58,9 +58,9 @@ function Conversation({ thread }: { thread: Thread }) {
   const canWrite = useUser()?.status === 'active' && !thread.closed;
   return (
     <>
-      <SubjectLink thread={thread} />
+      <SubjectBar thread={thread} />
       <MessageList thread={thread} />
-      {canWrite && <Composer thread={thread} />}
+      {canWrite && <Composer threadId={thread.id} />}
       {thread.closed && (
         <Footer>
           <Banner message={t(`chat.thread.closed.${thread.closed}`)} />

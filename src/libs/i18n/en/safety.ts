@@ -49,7 +49,7 @@ export const safety = {
     },
     targets: { user: 'User', sale: 'Sale', item: 'Item', message: 'Message' },
     states: { held: 'On hold', hidden: 'Hidden', deleted: 'Deleted' },
-    by: 'By {{name}}',
+    owner: 'Account: {{name}}',
     suspended: 'Suspended',
     note: 'Reporter’s note: {{note}}',
     photo: 'Reported photo {{number}}',
