@@ -56,6 +56,7 @@ module.exports = {
     {
       files: ['*.cjs', 'scripts/**', 'bench/**', 'server/cli/**'],
       env: { node: true, es2022: true },
+      parserOptions: { ecmaVersion: 2022 },
       rules: { 'no-console': 'off' },
     },
     {
