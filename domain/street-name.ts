@@ -120,12 +120,12 @@ function wordAt(words: string[], place: number): string {
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
 export function isOneTypoFrom(
-  typed: StreetName,
+  typed: string,
   real: StreetName,
   part: 'key' | 'properKey',
 ): boolean {
-  const place = placeOfTypo(typed[part], real[part]);
-  if (place < 0 || digitsOf(typed[part]) !== digitsOf(real[part])) {
+  const place = placeOfTypo(typed, real[part]);
+  if (place < 0 || digitsOf(typed) !== digitsOf(real[part])) {
     return false;
   }
   const word = wordAt(part === 'key' ? real.words : real.proper, place);
@@ -142,7 +142,7 @@ export function likeness(typed: StreetName, real: StreetName): Likeness | null {
   if (typed.key === real.key) {
     return 'same';
   }
-  if (isOneTypoFrom(typed, real, 'key')) {
+  if (isOneTypoFrom(typed.key, real, 'key')) {
     return 'typo';
   }
   if (!typed.qualifiers.every(word => real.qualifiers.includes(word))) {
@@ -151,5 +151,7 @@ export function likeness(typed: StreetName, real: StreetName): Likeness | null {
   if (typed.properKey === real.properKey) {
     return 'partial';
   }
-  return isOneTypoFrom(typed, real, 'properKey') ? 'partialTypo' : null;
+  return isOneTypoFrom(typed.properKey, real, 'properKey')
+    ? 'partialTypo'
+    : null;
 }

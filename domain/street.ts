@@ -166,43 +166,49 @@ export function plainStreet(typed: string): string {
 
 /** Room for "6707 on North Baythorne" and "Baythorne Road, number 6707". */
 const WORDS_BETWEEN_NUMBER_AND_NAME = 2;
+const PRICE = /[$£]\d+|\b\d{1,6} ?[€¢]/g;
+
+/** Where the name that begins at `start` ends, or -1 if none begins there. */
+function endOfName(words: string[], start: number, name: StreetName): number {
+  let written = '';
+  for (const [offset, word] of words.slice(start).entries()) {
+    if (offset === 0 || !name.qualifiers.includes(word)) {
+      written += word;
+    }
+    if (
+      written === name.properKey ||
+      isOneTypoFrom(written, name, 'properKey')
+    ) {
+      return start + offset + 1;
+    }
+    if (written.length > name.properKey.length) {
+      break;
+    }
+  }
+  return -1;
+}
 
 function mentions(words: string[], { number, name }: StreetReading): boolean {
   const digits: string[] = number?.match(/\d+/g) ?? [];
   const isNumber = (word: string) =>
     digits.includes(word.replace(/[a-z]$/, ''));
   const reach = WORDS_BETWEEN_NUMBER_AND_NAME + 1;
-
-  const namedBetween = (start: number, end: number) => {
-    const written = streetName(words.slice(start, end));
-    return (
-      written.properKey === name.properKey ||
-      isOneTypoFrom(written, name, 'properKey')
-    );
-  };
-  const namedBeside = (place: number) => {
-    for (let gap = 0; gap < reach; gap += 1) {
-      for (let length = 1; length <= name.words.length + 1; length += 1) {
-        const after = place + 1 + gap;
-        const before = place - gap - length;
-        if (
-          namedBetween(after, after + length) ||
-          (before >= 0 && namedBetween(before, before + length))
-        ) {
-          return true;
-        }
-      }
+  return words.some((_word, start) => {
+    const end = endOfName(words, start, name);
+    if (end < 0) {
+      return false;
     }
-    return false;
-  };
-  return words.some((word, place) => isNumber(word) && namedBeside(place));
+    const before = words.slice(Math.max(0, start - reach), start);
+    return [...before, ...words.slice(end, end + reach)].some(isNumber);
+  });
 }
 
 /** Whether `text` gives away the house number and street of `street`. */
 export function mentionsAddress(text: string, street: string): boolean {
   const spaced = foldAddress(text)
+    .replace(PRICE, ' price ')
     .replace(/(\d)([a-z]{3})/g, '$1 $2')
     .replace(/([a-z]{2})(\d)/g, '$1 $2');
-  const words = wordsOf(spaced);
+  const { words } = streetName(wordsOf(spaced));
   return readStreet(street).some(reading => mentions(words, reading));
 }

@@ -1,11 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import { PbfReader } from 'pbf';
 import { boundsAround, contains } from '#domain/bounds';
 import { metresBetween, type Point } from '#domain/geo';
 import { districtOf } from '#domain/postal-code';
 import { once } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { PbfReader } from 'pbf';
 
 // The places that are known with no region imported. Importing their packages
 // would hold 50 to 90 MB each, so each is read on first use and cut down.

@@ -1,8 +1,9 @@
-import { access, constants, rm, stat } from 'node:fs/promises';
-import { basename, join } from 'node:path';
-import type { Database } from 'better-sqlite3';
 import { WHOLE_WORLD, type Bounds } from '#domain/bounds';
 import { foldAddress } from '#domain/street-words';
+import type { Database } from 'better-sqlite3';
+import { access, constants, rm, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { OperatorError } from '../platform/errors';
 import { AddressBuilder } from './addresses/address-builder';
 import { readTiger } from './addresses/tiger';
 import {
@@ -17,7 +18,6 @@ import { ExtractReader } from './osm/extract-reader';
 import { readPbf } from './osm/pbf-reader';
 import { writePbf } from './osm/pbf-writer';
 import type { RegionSummary } from './records';
-import { OperatorError } from '../platform/errors';
 import {
   createRegionWriter,
   openForBulkWriting,

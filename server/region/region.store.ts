@@ -1,8 +1,9 @@
-import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { LRUCache } from 'lru-cache';
 import type { Bounds } from '#domain/bounds';
 import { spellingsOf, type StreetName } from '#domain/street-name';
+import Sqlite from 'better-sqlite3';
+import { once } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import { join } from 'node:path';
 import {
   currentEditions,
   DATABASE_FILE,
@@ -10,7 +11,6 @@ import {
   type Edition,
 } from './folders';
 import type { PostalCentre } from './gazetteer';
-import { once } from 'es-toolkit';
 import type {
   House,
   NumberRange,

@@ -1,8 +1,8 @@
-import type { Database } from 'better-sqlite3';
 import { boundsOf } from '#domain/bounds';
 import type { Point } from '#domain/geo';
 import { districtOf } from '#domain/postal-code';
 import { parseStreetName } from '#domain/street-name';
+import type { Database } from 'better-sqlite3';
 import type { House, NumberRange } from '../records';
 import type { RegionWriter } from '../region-writer';
 import { lengthOf, pointAlong, type Line } from '../shapes';

@@ -1,7 +1,7 @@
-import type { Database } from 'better-sqlite3';
 import type { Point } from '#domain/geo';
 import { parsePostalCode } from '#domain/postal-code';
 import { numbersInSpan, parseHouseNumber } from '#domain/street-number';
+import type { Database } from 'better-sqlite3';
 import type { OsmElement, OsmRelation, Tags } from '../osm/elements';
 import { RANGE_STEPS } from '../records';
 import type { Line } from '../shapes';

@@ -1,8 +1,8 @@
 import { boundsAround, boundsOf, contains } from '#domain/bounds';
 import type { Point } from '#domain/geo';
 import { districtOf } from '#domain/postal-code';
+import { compact, once } from 'es-toolkit';
 import { builtInCentre, builtInDistricts, nearest } from '../gazetteer';
-import { once } from 'es-toolkit';
 import type { RegionWriter } from '../region-writer';
 import { Grid } from './grid';
 import { groupBy, median, middleOf, mostCommon } from './tally';
@@ -62,30 +62,30 @@ export class PostalMap {
 
   /** For a road or a house that names no postal code. */
   guessDistrict(point: Point): string | null {
-    const nearestSample = (squares: number) => {
-      const coded = this.samples
-        .around(point, squares)
-        .flat()
-        .filter(sample => sample.postalCode);
-      return nearest(coded, point, GUESS_REACH_M);
-    };
-    const guess = (): Sample => {
-      const source =
-        nearestSample(NEAR_SQUARES) ??
-        nearest(
-          [
-            nearestSample(FAR_SQUARES) ?? [],
-            this.nearestBuiltIn(point) ?? [],
-          ].flat(),
-          point,
-          GUESS_REACH_M,
-        );
-      const postalCode = source?.postalCode
-        ? districtOf(source.postalCode)
-        : null;
+    const guess = this.guesses.at(point, () => {
+      const code = this.likeliestSource(point)?.postalCode;
+      const postalCode = code ? districtOf(code) : null;
       return { lat: point.lat, lng: point.lng, postalCode, town: null };
-    };
-    return this.guesses.at(point, guess).postalCode;
+    });
+    return guess.postalCode;
+  }
+
+  private likeliestSource(point: Point): Sample | undefined {
+    const nextDoor = this.nearestAddress(point, NEAR_SQUARES);
+    if (nextDoor) {
+      return nextDoor;
+    }
+    const further = [
+      this.nearestAddress(point, FAR_SQUARES),
+      this.nearestBuiltIn(point),
+    ];
+    return nearest(compact(further), point, GUESS_REACH_M);
+  }
+
+  private nearestAddress(point: Point, squares: number) {
+    const around = this.samples.around(point, squares).flat();
+    const coded = around.filter(sample => sample.postalCode);
+    return nearest(coded, point, GUESS_REACH_M);
   }
 
   private nearestBuiltIn(point: Point) {

@@ -1,13 +1,13 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { CsvError, parse, type Info } from 'csv-parse';
-import * as z from 'zod';
 import { contains, type Bounds } from '#domain/bounds';
 import { pointSchema } from '#domain/fields';
 import { parsePostalCode } from '#domain/postal-code';
-import { RANGE_STEPS } from '../records';
+import { CsvError, parse, type Info } from 'csv-parse';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import * as z from 'zod';
 import { OperatorError } from '../../platform/errors';
+import { RANGE_STEPS } from '../records';
 import type { AddressBuilder } from './address-builder';
 
 const MAX_ROW_BYTES = 1024 * 1024;

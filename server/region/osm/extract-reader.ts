@@ -1,10 +1,10 @@
-import type { Database } from 'better-sqlite3';
 import { centreOf, contains, type Bounds } from '#domain/bounds';
 import type { Point } from '#domain/geo';
+import type { Database } from 'better-sqlite3';
+import { once } from 'es-toolkit';
 import type { AddressBuilder } from '../addresses/address-builder';
 import { OsmAddresses } from '../addresses/osm-addresses';
 import { MAX_NODES, tooLarge } from '../limits';
-import { once } from 'es-toolkit';
 import { isDrivable, RoadExtract } from '../roads/road-extract';
 import {
   assemblePolygons,

@@ -1,8 +1,8 @@
+import type { Actor } from '@valhallajs/valhallajs';
 import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import type { Actor } from '@valhallajs/valhallajs';
 import baseConfig from './valhalla-config.json' with { type: 'json' };
 
 const PACKAGE = '@valhallajs/valhallajs';

@@ -1,6 +1,6 @@
-import type { Geometry } from 'geojson';
 import { boundsOf, type Bounds } from '#domain/bounds';
 import type { Point } from '#domain/geo';
+import type { Geometry } from 'geojson';
 import type { Tags } from '../osm/elements';
 import type { Line, Polygon } from '../shapes';
 

@@ -1,8 +1,8 @@
-import { gzipSync } from 'node:zlib';
-import type { GeoJSONVTTile } from '@maplibre/geojson-vt';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Bounds } from '#domain/bounds';
 import { toDegrees, toRadians } from '#domain/geo';
+import type { GeoJSONVTTile } from '@maplibre/geojson-vt';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { gzipSync } from 'node:zlib';
 
 export interface Tile {
   z: number;

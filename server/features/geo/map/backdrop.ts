@@ -1,5 +1,6 @@
 import { contains, growBounds } from '#domain/bounds';
 import { GeoJSONVT } from '@maplibre/geojson-vt';
+import { once } from 'es-toolkit';
 import type { Feature } from 'geojson';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -10,7 +11,6 @@ import {
   zipTowns,
   type PostalCentre,
 } from '../../../region/gazetteer';
-import { once } from 'es-toolkit';
 import {
   boundsOfTile,
   encodeTile,
