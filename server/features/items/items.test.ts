@@ -77,6 +77,17 @@ describe('listing an item', () => {
     expect(Date.parse(item.createdAt)).toBe(server.clock.now());
   });
 
+  test('takes a title that has no words, or hundreds in its marks', async () => {
+    const mark = index => String.fromCharCode(0x1dc0 + (index % 60));
+    const words = Array.from(
+      { length: 400 },
+      (_, index) => mark(index) + mark(Math.floor(index / 60)),
+    );
+    for (const title of ['🎸🥁🎺', `abc${words.join('\u20dd')}`]) {
+      expect((await postItem(seller, { title })).status).toBe('active');
+    }
+  });
+
   test('names the field at fault, and stores nothing', async () => {
     const valid = await itemBody(seller);
     const nowhere = { lat: undefined, lng: undefined };

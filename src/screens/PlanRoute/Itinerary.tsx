@@ -13,6 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FormLayout } from '../../components/FormLayout';
 import { useNow } from '../../libs/clock/useNow';
 import { useGoToTab } from '../../libs/hooks/useGoToTab';
+import { useOnline } from '../../libs/hooks/useOnline';
 import { useIsVisited } from '../../libs/saved/useMarks';
 import { nameDay, todayAtSale } from '../../libs/utils/time.utils';
 import { Stop } from './Stop';
@@ -25,6 +26,7 @@ interface Props {
 export function Itinerary({ plan, onChooseDay }: Props) {
   const { t } = useTranslation();
   const now = useNow();
+  const isOnline = useOnline();
   const isVisited = useIsVisited();
   // Offline, the last plan is all there is.
   const stops = plan.stops.filter(
@@ -51,6 +53,7 @@ export function Itinerary({ plan, onChooseDay }: Props) {
             exclusive
             label={upperFirst(nameDay(day, today))}
             selected={day === plan.day}
+            disabled={!isOnline && day !== plan.day}
             onPress={() => onChooseDay(day)}
           />
         ))}

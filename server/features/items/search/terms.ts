@@ -33,14 +33,15 @@ export function toSpace({ lat, lng }: Point) {
 }
 
 export function termRowsOf(item: ItemRow): ItemTermRow[] {
-  const keywords = keywordsOf(item.title);
+  const text = keywordsOf(item.title).join(' ').slice(0, MAX_KEYWORDS_LENGTH);
+  const keywords = text.split(' ');
   const entry = {
     cell: cellOf(item.blurLat),
     lng: item.blurLng,
     ...toSpace(pointOfItem(item)),
     priceCents: item.priceCents,
     category: item.category,
-    keywords: ` ${keywords.join(' ').slice(0, MAX_KEYWORDS_LENGTH)} `,
+    keywords: ` ${text} `,
     itemId: item.id,
   };
   const terms = uniq([
