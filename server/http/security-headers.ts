@@ -6,11 +6,14 @@ const SELF = "'self'";
 const NONE = "'none'";
 const GOOGLE_SIGN_IN = 'https://accounts.google.com/gsi/';
 
+const originOf = (url?: string) => (url ? [new URL(url).origin] : []);
+
 /** A page may reach only this server and the hosts that the settings name. */
 export function securityHeaders(settings: Settings): RequestHandler {
   const { GOOGLE_CLIENT_IDS, MAP_STYLE_URL, PUBLIC_URL } = settings;
   const google = GOOGLE_CLIENT_IDS.length > 0 ? [GOOGLE_SIGN_IN] : [];
-  const mapHost = MAP_STYLE_URL ? [new URL(MAP_STYLE_URL).origin] : [];
+  const mapHost = originOf(MAP_STYLE_URL);
+  const crashReportHost = originOf(settings.VITE_SENTRY_DSN);
 
   return helmet({
     contentSecurityPolicy: {
@@ -20,7 +23,7 @@ export function securityHeaders(settings: Settings): RequestHandler {
         // react-native-web writes its style sheet at run time.
         styleSrc: [SELF, "'unsafe-inline'", ...google],
         imgSrc: [SELF, 'data:', 'blob:', ...mapHost],
-        connectSrc: [SELF, 'blob:', ...google, ...mapHost],
+        connectSrc: [SELF, 'blob:', ...google, ...mapHost, ...crashReportHost],
         objectSrc: [NONE],
         baseUri: [NONE],
         formAction: [SELF],

@@ -54,6 +54,7 @@ const fieldsSchema = z.object({
   NOMINATIM_URL: webUrlSchema.optional(),
   VALHALLA_URL: webUrlSchema.optional(),
   MAP_STYLE_URL: webUrlSchema.optional(),
+  VITE_SENTRY_DSN: webUrlSchema.optional(),
   IOS_APP_IDS: listSchema,
   ANDROID_APP_IDS: listSchema,
   ANDROID_CERT_FINGERPRINTS: listSchema,
