@@ -46,8 +46,7 @@ export async function launchApp({ as } = {}) {
   phone.system.splashVisible = true;
   const Root = loadRootComponent();
   const testing = require('@testing-library/react-native/pure');
-  const { configure, fireEvent, renderAsync, userEvent, waitFor, within } =
-    testing;
+  const { configure, fireEvent, renderAsync, userEvent, waitFor } = testing;
 
   configure({ asyncUtilTimeout: PATIENCE_MS });
   // Replies and frames arrive when they will, not inside `act`.
@@ -64,7 +63,6 @@ export async function launchApp({ as } = {}) {
     screen,
     fireEvent,
     waitFor,
-    within,
     async tap(name, role = 'button') {
       fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
     },

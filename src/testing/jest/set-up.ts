@@ -28,6 +28,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's own records every call, and React makes millions.
+performance.now = () => Date.now();
+
 trackTimers();
 installPhoneGlobals();
 
