@@ -2,22 +2,16 @@ import { readItem } from '../server/testing/items';
 import { postSale } from '../server/testing/sales';
 import { TOWN_HOUSES } from '../server/testing/town';
 import { button, field } from './support/controls';
-import { itemTile, postItemInTown } from './support/items';
+import {
+  choose,
+  describeLamp,
+  itemTile,
+  postItemInTown,
+} from './support/items';
 import { saleRow } from './support/map';
 import { goOffline, goOnline } from './support/network';
-import { addPhotos, photoFiles, test } from './support/sale-form';
+import { test } from './support/sale-form';
 import { expect } from './support/test';
-
-const choose = (page, name, label) =>
-  page.getByRole('combobox', { name }).selectOption({ label });
-
-async function describeLamp(page) {
-  await addPhotos(page, photoFiles(64));
-  await field(page, 'Title').fill('Brass lamp');
-  await field(page, 'Price').fill('12,50');
-  await choose(page, 'Category', 'Home');
-  await choose(page, 'Condition', 'Fair');
-}
 
 const itemsOf = async seller => (await seller.call('listMyItems')).results;
 

@@ -20,9 +20,10 @@ export async function createSavedTables(db: Knex) {
 
   await db.schema.createTable('follows', table => {
     belongsTo(table, 'followerId', 'users');
-    belongsTo(table, 'sellerId', 'users').index();
+    belongsTo(table, 'sellerId', 'users');
     instant(table, 'createdAt').notNullable();
     table.primary(['followerId', 'sellerId']);
+    table.index(['sellerId', 'followerId']);
     table.index(['followerId', 'createdAt', 'sellerId']);
   });
 }

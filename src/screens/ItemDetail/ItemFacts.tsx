@@ -21,6 +21,7 @@ import { FollowButton } from '../../components/saved/FollowButton';
 import { Tappable } from '../../components/Tappable';
 import { useNow } from '../../libs/clock/useNow';
 import { useReport } from '../../libs/safety/useReport';
+import { describeArea } from '../../libs/sale/place-wording';
 import { useTravel } from '../../libs/search/useTravel';
 import { useUser } from '../../libs/session/session';
 import { formatTimeAgo, formatTravel } from '../../libs/utils/format.utils';
@@ -125,9 +126,7 @@ function Whereabouts({ item }: Props) {
       <FactRow
         icon={Place}
         label={t('sale.where.label')}
-        value={
-          town ? t('sale.where.area', { town }) : t('sale.where.unnamedArea')
-        }
+        value={describeArea({ town })}
       >
         {travel && (
           <AppText>{formatTravel({ ...travel, approximate: true })}</AppText>

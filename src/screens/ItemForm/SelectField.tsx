@@ -61,7 +61,7 @@ export function SelectField<Value extends string>({
         fixAndroidTouchableBug
         pickerProps={{ accessibilityLabel: label, prompt: label }}
         touchableWrapperProps={{
-          role: 'combobox',
+          accessibilityRole: 'combobox',
           accessibilityLabel: label,
           accessibilityValue: { text: chosen?.label ?? emptyLabel },
         }}

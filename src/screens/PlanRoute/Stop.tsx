@@ -18,19 +18,15 @@ export function Stop({ stop, number }: { stop: RouteStop; number: number }) {
   const { sale, leg, arrivesAt, isClosed } = stop;
   const time = withZone(formatTime(arrivesAt), arrivesAt, sale.timeZone);
   const distance = formatDistance(leg.distanceM);
+  const drive = leg.isStraightLine
+    ? t('market.route.straightLine', { distance })
+    : formatTravel({ ...leg, approximate: sale.addressBlurred });
 
   return (
     <View style={styles.stop}>
-      <View style={styles.heading}>
-        <AppText role="heading" aria-level={2} variant="calloutStrong">
-          {t('market.route.arrive', { number, time })}
-        </AppText>
-        <AppText variant="hint" tone="muted">
-          {leg.isStraightLine
-            ? t('market.route.straightLine', { distance })
-            : formatTravel({ ...leg, approximate: sale.addressBlurred })}
-        </AppText>
-      </View>
+      <AppText role="heading" aria-level={2} variant="calloutStrong">
+        {t('market.route.arrive', { number, time })}
+      </AppText>
       {isClosed && (
         <Banner
           kind="notice"
@@ -38,7 +34,7 @@ export function Stop({ stop, number }: { stop: RouteStop; number: number }) {
           message={t('market.route.closed')}
         />
       )}
-      <SaleRow sale={sale} trailing={false} />
+      <SaleRow sale={sale} place={drive} trailing={false} />
       {number === 1 && <NextStopActions {...stop} />}
     </View>
   );
@@ -70,13 +66,6 @@ function NextStopActions({ sale, leg }: RouteStop) {
 
 const styles = StyleSheet.create({
   stop: { gap: 8 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   main: { flex: 1 },
 });
