@@ -76,7 +76,8 @@ function isEmail({ lead, name, at, domain }: Candidate): boolean {
     return !SHOP_TALK.test(name);
   }
   const isDisguised = at.includes('@') || /[^\w.-]/.test(domain);
-  return (isDisguised || lead === '') && !SHOP_TALK.test(lead + name);
+  const clause = lead.replace(/^.*[.,:?!] /, '');
+  return (isDisguised || clause === '') && !SHOP_TALK.test(clause + name);
 }
 
 /** Takes folded text. */

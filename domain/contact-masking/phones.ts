@@ -14,16 +14,17 @@ const CALL_TALK = new RegExp(
     whats\\s?app signal zelle venmo reach contact
     (?:my|his|her|our)\\s(?:number|num|no|#)`)}(?:me)?(?![a-z])[^\\d.?!]{0,20}\\.? ?$`,
 );
+const NUMBER = anyOf('number num\\.? no\\.? # code id');
+/** Everyday words, as in "thanks a lot", are labels only before "number". */
 const LABEL = new RegExp(
   `\\b${anyOf(`serial s/?n model part p/n isbn(?:-?1[03])? upc ean sku asin vin
-    imei barcode order tracking invoice receipt confirmation ref(?:erence)? item
-    article catalog(?:ue)? lot patent permit sizes? measures years zip`)}${anyOf(
-    `[\\s:#.] number num no code id is was reads says`,
-  )}{0,8}$`,
+    imei barcode order tracking invoice receipt confirmation ref(?:\\.|erence)?
+    catalog(?:ue)? patent permit zip (?:item|lot|article)\\s?${NUMBER}`)}` +
+    `(?:[ :]|${NUMBER}|is|was|reads|says){0,8}$`,
 );
 const UNIT = new RegExp(
   `^ ?${anyOf(`cm mm km ft feet inch(?:es)? lbs? kg oz miles watts? rpm btu
-    dollars bucks usd euros? obo each pieces?`)}\\b`,
+    dollars bucks usd euros? obo pieces?`)}\\b`,
 );
 
 const digitsIn = (groups: DigitGroup[]) =>
@@ -62,7 +63,7 @@ function hasPhoneShape(groups: DigitGroup[], written: string): boolean {
   if (/^(?:00|011)[1-9]\d{7,}$|^0[1-9]\d{8,10}$/.test(digits)) {
     return isDisguised || !/^1-|-1-1/.test(shape);
   }
-  if (shape === '3-3-4') {
+  if (shape === '3-3-4' || shape === '10') {
     return true;
   }
   return (
