@@ -6,8 +6,7 @@ import type { Context } from '../../platform/context';
 import type { MessageRow } from '../../platform/tables/messaging';
 import { audienceOf, locationOf } from '../../policy/address';
 import type { Member } from '../../policy/viewer';
-import { visibleTo } from '../../policy/visibility';
-import { findSubjects, subjectOf } from './subjects.store';
+import { findSubjects, findVisibleSales, subjectOf } from './subjects.store';
 import { getOwnThread } from './threads.store';
 
 /** A card holds only a reference, so each reading asks the policy again. */
@@ -19,11 +18,8 @@ async function findSharedAddress(
 ): Promise<SaleLocation | undefined> {
   const { db, clock } = context;
   const thread = await getOwnThread(db, viewer.id, threadId);
-  const sale = await db('sales')
-    .where({ id: saleId, sellerId: thread.sellerId })
-    .where(visibleTo(viewer, 'sales'))
-    .first();
-  if (!sale) {
+  const [sale] = await findVisibleSales(db, viewer, [saleId]);
+  if (sale?.sellerId !== thread.sellerId) {
     return undefined;
   }
 

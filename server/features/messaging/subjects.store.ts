@@ -1,6 +1,7 @@
 import type { Cover } from '#domain/photo';
 import type { SubjectRef } from '#domain/thread';
 import { pick } from 'es-toolkit';
+import type { Knex } from 'knex';
 import type { Context } from '../../platform/context';
 import type { SaleRow } from '../../platform/tables/sales';
 import { isOver } from '../../policy/address';
@@ -26,6 +27,9 @@ const summarise = ({ id, sellerId, title, photos }: Post) => ({
   cover: pick(photos[0], ['url', 'placeholder']),
 });
 
+export const findVisibleSales = (db: Knex, viewer: Viewer, ids: string[]) =>
+  db('sales').whereIn('id', ids).where(visibleTo(viewer, 'sales'));
+
 /** Those that the viewer may read, in two queries however many are asked for. */
 export async function findSubjects(
   { db, clock }: Context,
@@ -39,9 +43,8 @@ export async function findSubjects(
   const items = await db('items')
     .whereIn('id', idsOf('item'))
     .where(visibleTo(viewer, 'items'));
-  const sales = await db('sales')
-    .whereIn('id', [...saleIds, ...items.flatMap(item => item.saleId ?? [])])
-    .where(visibleTo(viewer, 'sales'));
+  const linkedIds = items.flatMap(item => item.saleId ?? []);
+  const sales = await findVisibleSales(db, viewer, [...saleIds, ...linkedIds]);
 
   const ifPublished = (saleId: string | null) =>
     sales.find(

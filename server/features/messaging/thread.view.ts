@@ -6,6 +6,7 @@ import type { UserRow } from '../../platform/tables/accounts';
 import type { MessageRow, ThreadRow } from '../../platform/tables/messaging';
 import type { Member } from '../../policy/viewer';
 import { toPublicUser } from '../accounts/user.view';
+import { findUsers } from '../accounts/users.store';
 import { findIdsBlockedBy } from '../safety/blocks';
 import { findMessages } from './messages.store';
 import { findSubjects, subjectOf, type Subject } from './subjects.store';
@@ -61,7 +62,7 @@ export async function threadPresenter(
   const latestIds = rows.flatMap(row => row.lastMessageId ?? []);
   const [subjects, others, messages, blockedIds] = await Promise.all([
     findSubjects(context, viewer, rows),
-    db('users').whereIn('id', otherIds),
+    findUsers(db, otherIds),
     findMessages(db, latestIds),
     findIdsBlockedBy(db, viewer.id),
   ]);

@@ -48,3 +48,11 @@ export async function takeOldestBroadcast(transaction: Knex) {
   }
   return broadcast;
 }
+
+/** Records up to when timed reveals have been told, and gives the time before. */
+export async function moveRevealCheckpoint(db: Knex, time: number) {
+  const name = 'reveals-told-until';
+  const earlier = await db('counters').where({ name }).first();
+  await db('counters').insert({ name, value: time }).onConflict('name').merge();
+  return earlier?.value ?? 0;
+}

@@ -5,8 +5,7 @@ import type { SaleRow } from '../../platform/tables/sales';
 import { isOver, locationOf } from '../../policy/address';
 import { findSalesChangedByTime } from '../sales/timed-changes.store';
 import { notifyFollowers, startBroadcast } from './broadcasts';
-
-const REVEALS_TOLD_UNTIL = 'reveals-told-until';
+import { moveRevealCheckpoint } from './broadcasts.store';
 
 const DATE_NEWS = {
   moved: 'sale_moved',
@@ -67,18 +66,13 @@ export async function sendSaleNotices(
 export function sendRevealNotices(outer: Context) {
   return inTransaction(outer, async context => {
     const { db, clock } = context;
-    const name = REVEALS_TOLD_UNTIL;
-    const since = (await db('counters').where({ name }).first())?.value ?? 0;
     const now = clock.now();
+    const since = await moveRevealCheckpoint(db, now);
 
     for (const sale of await findSalesChangedByTime(db, since, now)) {
       if (isBlurred(sale, since) && !isBlurred(sale, now)) {
         await tellShoppers(context, sale, 'address_revealed');
       }
     }
-    await db('counters')
-      .insert({ name, value: now })
-      .onConflict('name')
-      .merge();
   });
 }

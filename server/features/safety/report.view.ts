@@ -4,6 +4,7 @@ import { keyBy, pick } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { UserRow } from '../../platform/tables/accounts';
 import type { ReportRow } from '../../platform/tables/safety';
+import { findUsers } from '../accounts/users.store';
 import { findModerationOf } from './targets.store';
 
 export function toReport(row: ReportRow): Report {
@@ -27,7 +28,7 @@ export async function toQueuedReports(
   const ownerIds = rows.map(row => row.ownerId);
   const [targets, owners] = await Promise.all([
     findModerationOf(db, rows),
-    db('users').whereIn('id', ownerIds),
+    findUsers(db, ownerIds),
   ]);
   const ownersById = keyBy(owners.map(toOwner), owner => owner.id);
 
