@@ -1,14 +1,46 @@
+import { notificationsOf } from '../server/testing/chat';
 import { postItem } from '../server/testing/items';
 import { changeSale } from '../server/testing/sales';
 import { openSocket } from '../server/testing/socket';
-import { TOWN_CENTRE } from '../server/testing/town';
+import { TOWN_CENTRE, TOWN_HOUSES } from '../server/testing/town';
 import { startConversation } from './support/chat';
-import { button } from './support/controls';
+import { button, field } from './support/controls';
+import { describeLamp } from './support/items';
 import { watchNotifications } from './support/notifications';
 import { expect, test } from './support/test';
 
 const follow = (user, { id }) =>
   user.call('follow', { body: { sellerId: id } });
+
+test('Acceptance check 6: a follower gets one notification of an item, and a tap opens it', async ({
+  server,
+  openApp,
+}) => {
+  const seller = await server.register('Sample seller');
+  const follower = await server.register('Sample follower');
+  const b = await openApp({ user: follower, path: `/seller/${seller.id}` });
+  const notifications = await watchNotifications(b);
+  const followed = b.waitForResponse('/follows');
+  await button(b, 'Follow').click();
+  await followed;
+
+  const a = await openApp({ user: seller, path: '/post/item' });
+  await describeLamp(a);
+  await field(a, 'Postal code').fill(TOWN_HOUSES.downtown.postalCode);
+  await button(a, 'Publish').click();
+
+  const expected = [
+    { title: 'New from Sample seller', body: 'Brass lamp', silent: false },
+  ];
+  await expect.poll(notifications.shown).toEqual(expected);
+  await notifications.tapLatest();
+  await expect(b).toHaveURL(/\/item\//);
+  await expect(b.getByRole('heading', { name: 'Brass lamp' })).toBeVisible();
+  await expect
+    .poll(() => notificationsOf(follower))
+    .toMatchObject([{ read: true }]);
+  expect(await notifications.shown()).toEqual(expected);
+});
 
 test('what came while the app was closed is shown on opening, once', async ({
   server,
