@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { once } from 'node:events';
+import { preloadLiveSales } from '../features/sales/nearby/live-sales';
 import { scheduleJobs } from '../jobs/scheduler';
 import type { Context } from '../platform/context';
 import { startServer } from '../server';
@@ -15,6 +16,7 @@ export async function serveUntilStopped(
   ]);
   const server = await startServer(context);
   const stopJobs = scheduleJobs(context);
+  preloadLiveSales(context);
   onListening(server.url);
 
   await askedToStop;

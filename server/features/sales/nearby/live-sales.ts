@@ -134,3 +134,10 @@ const liveSalesOf = perServer(
 
 export const currentLiveSales = (context: Context) =>
   liveSalesOf(context).current(context);
+
+/** Spares the first shopper the wait. If it fails, the first search tries again. */
+export function preloadLiveSales(context: Context) {
+  currentLiveSales(context).catch(err =>
+    context.log.error({ err }, 'The live sales were not loaded'),
+  );
+}
