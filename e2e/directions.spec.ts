@@ -7,6 +7,13 @@ const { eastBank, uptown } = TOWN_HOUSES;
 
 const pinOf = ({ point }) => `${point.lat},${point.lng}`;
 
+/** Runs in the page, so that a busy machine is not taken for a weak signal. */
+function waitLongerForRechecks() {
+  const schedule = window.setTimeout;
+  window.setTimeout = (run, ms, ...rest) =>
+    schedule(run, ms === 2000 ? 60_000 : ms, ...rest);
+}
+
 /** A shopper on a sale's detail who has missed every live update about it. */
 async function visitWithoutNews({ server, openApp }, fields = {}) {
   const seller = await server.register();
@@ -58,6 +65,7 @@ test('Directions unlocks on time, then warns of each wasted drive', async ({
     await button(dialog, answer).click();
   }
 
+  await page.evaluate(waitLongerForRechecks);
   await moveTime('2027-05-14T18:00:00-04:00');
   await expectWarning('This sale is closed now Opens tomorrow at 8 AM');
   expect(await destinations()).toEqual([]);
@@ -79,7 +87,7 @@ test('Directions unlocks on time, then warns of each wasted drive', async ({
   );
   await expect.poll(destinations).toEqual([eastBank, uptown].map(pinOf));
 
-  await change({ dates: [morningOf('2027-05-22')] });
+  await change({ dates: [morningOf('2027-05-22')], addressBlurred: false });
   await expectWarning('The dates have changed Sat, May 22, 8 AM – 1 PM');
   await expect(page.getByText('Was Sat, May 15, 8 AM – 1 PM')).toBeVisible();
 

@@ -2,7 +2,7 @@ import { HOUR_MS } from '#domain/units';
 import { readdir } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { photoIdOf } from '#domain/photo';
-import { onPostgres } from '../../testing/database';
+import { readEveryTable } from '../../testing/rows';
 import { nearbySaleIds, postSale, uploadPhoto } from '../../testing/sales';
 import { startTestServer, TEST_PASSWORD } from '../../testing/server';
 import { openSocket } from '../../testing/socket';
@@ -62,13 +62,9 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function tablesMentioning(text) {
-  const { db } = server.context;
-  const names = await (onPostgres
-    ? db('pg_tables').where({ schemaname: 'public' }).pluck('tablename')
-    : db('sqlite_master').where({ type: 'table' }).pluck('name'));
-  const contents = await Promise.all(names.map(name => db(name)));
-  return names
-    .filter((_, n) => JSON.stringify(contents[n]).includes(text))
+  const tables = await readEveryTable(server);
+  return Object.keys(tables)
+    .filter(name => JSON.stringify(tables[name]).includes(text))
     .sort();
 }
 
