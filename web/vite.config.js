@@ -71,6 +71,13 @@ export default defineConfig(({ mode }) => ({
       workbox: {
         globPatterns: ['**/*.{html,js,css,svg}'],
         navigateFallbackAllowlist: [new RegExp(`^${SCREEN_PATH}`)],
+        runtimeCaching: [
+          {
+            urlPattern: /\/(map-style|tiles)\//,
+            handler: 'NetworkFirst',
+            options: { cacheName: 'map', expiration: { maxEntries: 200 } },
+          },
+        ],
         clientsClaim: true,
         skipWaiting: true,
       },

@@ -14,6 +14,7 @@ import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../libs/theme/measures';
 import { themedStyles } from '../libs/theme/theme';
@@ -82,7 +83,8 @@ function Panel({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [offset] = useState(() => new Animated.Value(RISE));
+  const rise = useReducedMotion() ? 0 : RISE;
+  const [offset] = useState(() => new Animated.Value(rise));
   useEffect(() => settle(offset), [offset]);
 
   const drag = Gesture.Pan()

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND_MS } from '#domain/units';
 import { currentToast } from '../libs/feedback/toast';
@@ -40,34 +40,43 @@ export function ToastHost() {
   }
 
   return (
-    <View role="status" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
-      {toast && (
-        <View style={styles.toast}>
-          <AppText tone="onAction" style={styles.message}>
-            {toast.message}
-          </AppText>
-          {toast.action && (
-            <Tappable onPress={act} style={styles.action}>
-              <AppText
-                variant="labelStrong"
-                tone="onAction"
-                style={styles.actionLabel}
-              >
-                {toast.action.label}
-              </AppText>
-            </Tappable>
-          )}
-        </View>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+      <View
+        role="status"
+        style={[styles.host, { marginBottom: insets.bottom + LIFT }]}
+      >
+        {toast && (
+          <View style={styles.toast}>
+            <AppText tone="onAction" style={styles.message}>
+              {toast.message}
+            </AppText>
+            {toast.action && (
+              <Tappable onPress={act} style={styles.action}>
+                <AppText
+                  variant="labelStrong"
+                  tone="onAction"
+                  style={styles.actionLabel}
+                >
+                  {toast.action.label}
+                </AppText>
+              </Tappable>
+            )}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  host: {
+  stage: {
     position: 'absolute',
-    left: SPACE.list,
-    right: SPACE.list,
+    inset: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  host: {
+    marginHorizontal: SPACE.list,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

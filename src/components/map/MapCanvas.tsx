@@ -25,8 +25,9 @@ export function MapCanvas({
   const glideMs = useReducedMotion() ? 0 : GLIDE_MS;
   const map = useRef<MapView>(null);
   const [width, setWidth] = useState(0);
-  // Google's map throws if it is padded or moved before it is ready.
-  const [isReady, setIsReady] = useState(false);
+  // Google's map throws if padded or moved before it has loaded and has a size.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const isReady = hasLoaded && width > 0;
 
   useEffect(() => {
     if (isReady) {
@@ -52,7 +53,7 @@ export function MapCanvas({
       // Android's toolbar would offer directions to a blurred point.
       toolbarEnabled={false}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setHasLoaded(true)}
       onRegionChangeComplete={region => onSettled?.(toViewport(region, width))}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useEffect, useRef, useState } from 'react';
@@ -42,7 +43,13 @@ export function useMapLibre(interactive: boolean) {
   }, [interactive]);
 
   useEffect(() => {
-    map?.setStyle(`${settings.serverUrl}/map-style/${scheme}`, { diff: false });
+    const loadStyle = () =>
+      map?.setStyle(`${settings.serverUrl}/map-style/${scheme}`, {
+        diff: false,
+      });
+    loadStyle();
+    // MapLibre does not ask again for what it failed to fetch.
+    return onlineManager.subscribe(isOnline => isOnline && loadStyle());
   }, [map, scheme]);
 
   return { container, map, isUnsupported };

@@ -1,5 +1,6 @@
 import MyLocation from '@material-design-icons/svg/filled/my_location.svg';
 import Search from '@material-design-icons/svg/filled/search.svg';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -69,6 +70,10 @@ export function SalesMap({ pins, search, camera, covered, children }: Props) {
   const openCluster = (spot: Spot) =>
     spot.splits ? camera.zoomInto(spot.pins) : setListedSpot(spot);
 
+  // Coming back from a detail reports the same view, which must redraw nothing.
+  const settle = (latest: Viewport) =>
+    setViewport(last => replaceEqualDeep(last, latest));
+
   function recentre() {
     if (areaSearched.get()) {
       areaSearched.set(null);
@@ -102,7 +107,7 @@ export function SalesMap({ pins, search, camera, covered, children }: Props) {
         focus={camera.focus}
         covered={covered}
         blurAreas={blurAreas}
-        onSettled={setViewport}
+        onSettled={settle}
       >
         {viewerPoint && <MapMarker point={viewerPoint} face={VIEWER_FACE} />}
         {spots.map(spot => (

@@ -37,6 +37,7 @@ export function SpotSheet({ spot, onClose }: Props) {
   );
 }
 
+/** It has no heart, since a guest's sign-in would open under the sheet. */
 function SpotRow({ saleId, onOpen }: { saleId: string; onOpen: () => void }) {
   const query = useApiQuery(salesApi.getSale, { params: { id: saleId } });
   const data = query.data ?? findCached(saleCardSchema, saleId);
