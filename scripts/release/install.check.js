@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
@@ -20,12 +20,6 @@ const npm = (args, cwd) =>
     env: { ...Object.fromEntries(shellVariables), JOBS: 'max' },
   });
 
-async function install(...args) {
-  const prefix = temporaryFolder();
-  await npm(['install', '--global', '--prefix', prefix, ...args], prefix);
-  return realpathSync(join(prefix, 'bin/yard-sale'));
-}
-
 async function expectMainJob(server) {
   const sale = await postSale(await server.register());
   const page = await (await fetch(`${server.url}/sale/${sale.id}`)).text();
@@ -39,9 +33,14 @@ async function expectMainJob(server) {
   expect((await fetch(server.url + sale.photos[0])).status).toBe(200);
 }
 
-async function expectWorkingInstall(bin) {
-  expect(existsSync(join(bin, '../../node_modules/express'))).toBe(true);
-  expect(existsSync(join(bin, '../../node_modules/react-native'))).toBe(false);
+async function expectWorkingInstall(source) {
+  const folder = temporaryFolder();
+  await npm(['install', '--prefix', folder, source], folder);
+  const installed = readdirSync(join(folder, 'node_modules'));
+  const bin = join(folder, 'node_modules/.bin/yard-sale');
+
+  expect(installed).toContain('express');
+  expect(installed).not.toContain('react-native');
   await expectMainJob(await serveCommand(['serve'], { PORT: 0 }, { bin }));
 
   const demo = await serveCommand(['demo'], { PORT: 0 }, { bin });
@@ -60,17 +59,13 @@ test('installed from the tarball, it runs the main job', async () => {
   const folder = temporaryFolder();
   await npm(['pack', '--pack-destination', folder]);
 
-  await expectWorkingInstall(
-    await install(join(folder, readdirSync(folder)[0])),
-  );
+  await expectWorkingInstall(join(folder, readdirSync(folder)[0]));
 });
 
 // This one installs and builds everything again, so it runs only when asked.
 test.runIf(process.env.FROM_GIT)(
   'installed from git, it runs the main job',
   async () => {
-    await expectWorkingInstall(
-      await install('--install-links', `git+file://${process.cwd()}`),
-    );
+    await expectWorkingInstall(`git+file://${process.cwd()}`);
   },
 );
