@@ -57,10 +57,9 @@ async function checkCodegen(libraries) {
     ? readdirSync(folder, { recursive: true })
     : [];
   const specs = libraries
-    .map(
-      name => readJson(`node_modules/${name}/package.json`).codegenConfig?.name,
-    )
-    .filter(Boolean);
+    .map(name => readJson(`node_modules/${name}/package.json`).codegenConfig)
+    .filter(spec => spec && !spec.includesGeneratedCode)
+    .map(spec => spec.name);
   specs
     .filter(spec => !written.some(path => path.includes(spec)))
     .forEach(spec => fail(`Codegen wrote nothing for ${spec}.`));
