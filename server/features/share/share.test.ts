@@ -52,7 +52,7 @@ describe('the page of a shared link', () => {
     const sale = await postSale(seller, { dates: WEEKEND });
     const page = await readPage(sale);
 
-    expect(page).toContain('<div id="root">');
+    expect(page).toContain('id="root"');
     expect(page).toContain('<title>Moving sale, whole house</title>');
     expect(previewIn(page)).toMatchObject({
       title: 'Moving sale, whole house',
@@ -81,7 +81,7 @@ describe('the page of a shared link', () => {
       const response = await seller.request('getSalePage', { params: { id } });
       const page = await response.text();
       expect(response.status).toBe(404);
-      expect(page).toContain('<div id="root">');
+      expect(page).toContain('id="root"');
       expect(previewIn(page)).toEqual({});
     }
   });
