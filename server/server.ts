@@ -1,8 +1,9 @@
 import { SECOND_MS } from '#domain/units';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { createApp } from './http/app';
+import { createHttpServer } from './http/http-server';
 import type { Context } from './platform/context';
 import { codeOf, OperatorError } from './platform/errors';
 import type { Settings } from './platform/settings';
@@ -10,8 +11,6 @@ import { serveSockets } from './realtime/socket-server';
 
 const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
 const IDLE_CHECK_MS = 50;
-/** Longer than proxies keep theirs, so that they never reuse a closing one. */
-const KEEP_ALIVE_MS = 75 * SECOND_MS;
 
 export interface RunningServer {
   url: string;
@@ -21,10 +20,7 @@ export interface RunningServer {
 
 /** Serves the API, the socket and the browser build on one port. */
 export async function startServer(context: Context): Promise<RunningServer> {
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS },
-    createApp(context),
-  );
+  const httpServer = createHttpServer(createApp(context));
   const url = await listen(httpServer, context.settings);
   const stopSockets = serveSockets(context, httpServer);
   return {
