@@ -1,39 +1,42 @@
 import type { Page } from '#domain/api/parameters';
-import type { SaleCard, SaleMarks } from '#domain/sale';
+import type { SaleMarks } from '#domain/sale';
 
-/** A card's JSON in two parts: what all viewers share, then one viewer's marks. */
+/** A card's JSON in parts: one viewer's marks, and what all viewers share. */
 interface SplitCard {
-  start: Buffer;
+  fields: Buffer[];
   marks: SaleMarks;
 }
 
 const PAGE_START = Buffer.from('{"results":[');
-const cardEnds = new Map<number, Buffer>();
+const cardStarts = new Map<number, Buffer>();
 
-export function encodeCardStart(card: Omit<SaleCard, keyof SaleMarks>): Buffer {
-  const unclosed = JSON.stringify(card).slice(0, -1);
-  return Buffer.from(`${unclosed},`);
-}
+/** Fields that can follow others between a pair of braces. */
+export const toJsonFields = (fields: object) =>
+  `,${JSON.stringify(fields).slice(1, -1)}`;
 
-/** Ends with the comma that comes before the next card. */
-function encodeCardEnd(marks: SaleMarks): Buffer {
+const END_OF_CARD_BEFORE = '},';
+
+function encodeCardStart(marks: SaleMarks): Buffer {
   const { opened, favorite, visited } = marks;
   const key = Number(opened) * 4 + Number(favorite) * 2 + Number(visited);
-  let end = cardEnds.get(key);
-  if (!end) {
-    end = Buffer.from(`${JSON.stringify(marks).slice(1)},`);
-    cardEnds.set(key, end);
+  let start = cardStarts.get(key);
+  if (!start) {
+    const unclosed = JSON.stringify(marks).slice(0, -1);
+    start = Buffer.from(END_OF_CARD_BEFORE + unclosed);
+    cardStarts.set(key, start);
   }
-  return end;
+  return start;
 }
 
 export function encodeCardPage({ results, next }: Page<SplitCard>): Buffer {
   const parts: Buffer[] = [PAGE_START];
-  results.forEach(({ start, marks }, position) => {
-    const end = encodeCardEnd(marks);
-    const isLast = position === results.length - 1;
-    parts.push(start, isLast ? end.subarray(0, -1) : end);
+  results.forEach(({ fields, marks }, position) => {
+    const start = encodeCardStart(marks);
+    const isFirst = position === 0;
+    parts.push(isFirst ? start.subarray(END_OF_CARD_BEFORE.length) : start);
+    parts.push(...fields);
   });
-  parts.push(Buffer.from(`],"next":${JSON.stringify(next)}}`));
+  const endOfLastCard = results.length > 0 ? '}' : '';
+  parts.push(Buffer.from(`${endOfLastCard}],"next":${JSON.stringify(next)}}`));
   return Buffer.concat(parts);
 }

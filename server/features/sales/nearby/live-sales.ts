@@ -1,13 +1,7 @@
-import type { Category } from '#domain/categories';
-import type { Point } from '#domain/geo';
-import type { Span } from '#domain/sale-dates';
-import { publicPointOf } from '#domain/sale-state';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { perServer, type Context } from '../../../platform/context';
-import type { SaleRow } from '../../../platform/tables/sales';
 import { isOver } from '../../../policy/address';
-import { toPublicCard } from '../sale.view';
-import { encodeCardStart } from './encoded-cards';
+import { toLiveSale, type LiveSale } from './live-sale';
 import {
   findChangesSince,
   findLatestRevision,
@@ -18,38 +12,6 @@ import {
 import { PointIndex } from './point-index';
 
 const SALES_PER_READ = 500;
-
-/** An unfinished sale as the public sees it, at its public point. */
-export interface LiveSale extends Point {
-  id: string;
-  sellerId: string;
-  addressBlurred: boolean;
-  categories: Category[];
-  dates: Span[];
-  createdAt: number;
-  endsAt: number;
-  cardStart: Buffer;
-}
-
-function toLiveSale(sale: SaleRow, now: number): LiveSale {
-  const { id, sellerId, categories, dates, createdAt, endsAt } = sale;
-  const card = toPublicCard(sale, now);
-  const { lat, lng } = publicPointOf(card);
-  const { addressBlurred } = card;
-  const cardStart = encodeCardStart(card);
-  return {
-    id,
-    sellerId,
-    lat,
-    lng,
-    addressBlurred,
-    categories,
-    dates,
-    createdAt,
-    endsAt,
-    cardStart,
-  };
-}
 
 /** This process's copy of the live sales, checked against the database on use. */
 class LiveSales {

@@ -17,7 +17,8 @@ import {
 } from '../../../policy/viewer-marks';
 import { timeZoneAt } from '../../geo/places.service';
 import { encodeCardPage } from './encoded-cards';
-import { currentLiveSales, type LiveSale } from './live-sales';
+import type { LiveSale } from './live-sale';
+import { currentLiveSales } from './live-sales';
 
 /** In a city a page lies close by, so the search starts small and widens. */
 const FIRST_STEP_M = 1250;
@@ -39,10 +40,10 @@ function matcherFor(search: SaleSearch, marks: ViewerMarks, now: number) {
     now < newUntil(sale.createdAt) && !marks.opened.has(sale.id);
 
   return (sale: LiveSale) =>
-    sale.endsAt > now &&
+    sale.schedule.endsAt > now &&
     !marks.blockedUsers.has(sale.sellerId) &&
     (!onlyNew || isNew(sale)) &&
-    (!days || sale.dates.some(span => overlaps(span, days))) &&
+    (!days || sale.schedule.dates.some(span => overlaps(span, days))) &&
     (category.length === 0 ||
       category.some(wanted => sale.categories.includes(wanted)));
 }
@@ -95,7 +96,7 @@ export async function listNearbySales(
     sale.id,
   ]);
   const results = page.results.map(({ sale }) => ({
-    start: sale.cardStart,
+    fields: [sale.cardFields, sale.schedule.cardFields],
     marks: marksOnSale(marks, sale.id),
   }));
   return encodeCardPage({ results, next: page.next });
@@ -115,7 +116,7 @@ export async function listSalePins(
     addressBlurred: sale.addressBlurred,
     category: sale.categories[0] ?? 'other',
     createdAt: toTimestamp(sale.createdAt),
-    endsAt: toTimestamp(sale.endsAt),
+    endsAt: toTimestamp(sale.schedule.endsAt),
     opened: marks.opened.has(sale.id),
     visited: marks.visited.has(sale.id),
   }));
