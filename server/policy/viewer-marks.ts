@@ -2,6 +2,7 @@ import type { SaleMarks } from '#domain/sale';
 import type { Knex } from 'knex';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Context } from '../platform/context';
+import { hotQueryByIds } from '../platform/database/hot-query';
 import { selectBlockedIds } from './visibility';
 import type { Viewer } from './viewer';
 
@@ -30,6 +31,11 @@ const cacheOf = perServer(
   () => new LRUCache<string, ViewerMarks>({ maxSize: MAX_CACHED_IDS }),
 );
 
+const findMarks = hotQueryByIds<{ mark: keyof ViewerMarks; id: string }>(
+  'viewerMarks',
+  selectMarks,
+);
+
 /** Call it in the transaction that changes any of a user's marks or blocks. */
 export async function reviseMarks(db: Knex, ...userIds: string[]) {
   await db('users').whereIn('id', userIds).increment('marksRevision');
@@ -50,7 +56,7 @@ export async function marksOf(
   }
 
   const marks = noMarks();
-  const rows = await selectMarks(context.db, viewer.id);
+  const rows = await findMarks(context.db, viewer.id);
   rows.forEach(({ mark, id }) => marks[mark].add(id));
   cacheOf(context).set(key, marks, { size: rows.length + ENTRY_OVERHEAD_IDS });
   return marks;
@@ -64,10 +70,7 @@ export function marksOnSale(marks: ViewerMarks, saleId: string): SaleMarks {
   };
 }
 
-function selectMarks(
-  db: Knex,
-  userId: string,
-): Promise<{ mark: keyof ViewerMarks; id: string }[]> {
+function selectMarks(db: Knex, userId: string) {
   const select = (mark: keyof ViewerMarks, idColumn: string) =>
     db.select(db.raw('? as mark, ?? as id', [mark, idColumn]));
   const blockedIds = selectBlockedIds(db.queryBuilder(), userId).as('blocked');

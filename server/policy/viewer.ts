@@ -15,6 +15,9 @@ export const GUEST = { kind: 'guest' } as const;
 
 export type Viewer = Member | typeof GUEST;
 
+/** As much of a viewer as decides what they may see. */
+export type Identity = Pick<Member, 'kind' | 'id'> | typeof GUEST;
+
 export const isUser = (viewer: Viewer, userId: string) =>
   viewer.kind === 'member' && viewer.id === userId;
 

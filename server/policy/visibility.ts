@@ -1,5 +1,5 @@
 import type { Knex } from 'knex';
-import type { Viewer } from './viewer';
+import type { Identity } from './viewer';
 
 /** A condition to pass to `.where()`, so that paging sees only what is shown. */
 type Scope = (query: Knex.QueryBuilder) => void;
@@ -19,7 +19,7 @@ export function selectBlockedIds(query: Knex.QueryBuilder, userId: string) {
 }
 
 /** Rows whose user, in `userColumn`, has no block with the viewer either way. */
-export function notBlocked(viewer: Viewer, userColumn: string): Scope {
+export function notBlocked(viewer: Identity, userColumn: string): Scope {
   return query => {
     if (viewer.kind === 'member') {
       query.whereNotIn(userColumn, ids => selectBlockedIds(ids, viewer.id));
@@ -43,7 +43,7 @@ export function shownToPublic(table: 'sales' | 'items'): Scope {
 }
 
 /** The posts that the viewer may read: public ones, and all of their own. */
-export function visibleTo(viewer: Viewer, table: 'sales' | 'items'): Scope {
+export function visibleTo(viewer: Identity, table: 'sales' | 'items'): Scope {
   const sellerColumn = `${table}.sellerId`;
   return query => {
     query.where(shownToPublic(table)).where(notBlocked(viewer, sellerColumn));

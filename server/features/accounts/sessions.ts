@@ -2,7 +2,7 @@ import type { SignedIn } from '#domain/api/accounts';
 import { SESSION_LIFETIME_MS } from '#domain/limits';
 import { DAY_MS } from '#domain/units';
 import { inTransaction, type Context } from '../../platform/context';
-import { hotQuery } from '../../platform/database/hot-query';
+import { hotLookup } from '../../platform/database/hot-query';
 import type { UserRow } from '../../platform/tables/accounts';
 import type { Member } from '../../policy/viewer';
 import { createToken, hashToken } from './tokens';
@@ -11,15 +11,14 @@ import { toOwnUser } from './user.view';
 /** Spares all but one request a day from writing. */
 const RENEW_AFTER_MS = DAY_MS;
 
-const selectSession = hotQuery<Omit<Member, 'kind'> & { expiresAt: number }>(
+const findSession = hotLookup<Omit<Member, 'kind'> & { expiresAt: number }>(
   'sessionUser',
-  (db, slot) =>
+  'tokenHash',
+  db =>
     db('sessions')
       .join('users', 'users.id', 'sessions.userId')
       .select('users.id', 'role', 'status', 'marksRevision')
-      .select('tokenHash', 'expiresAt')
-      .where('tokenHash', slot)
-      .where('expiresAt', '>', slot),
+      .select('tokenHash', 'expiresAt'),
 );
 
 export async function startSession(
@@ -40,8 +39,8 @@ export async function findMember(
   { db, clock }: Context,
   token: string,
 ): Promise<Member | null> {
-  const [session] = await selectSession(db, hashToken(token), clock.now());
-  if (!session) {
+  const session = await findSession(db, hashToken(token));
+  if (!session || session.expiresAt <= clock.now()) {
     return null;
   }
   const { expiresAt, ...user } = session;

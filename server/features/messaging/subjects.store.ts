@@ -30,6 +30,11 @@ const summarise = ({ id, sellerId, title, photos }: Post) => ({
 export const findVisibleSales = (db: Knex, viewer: Viewer, ids: string[]) =>
   db('sales').whereIn('id', ids).where(visibleTo(viewer, 'sales'));
 
+const findVisibleItems = (db: Knex, viewer: Viewer, ids: string[]) =>
+  ids.length === 0
+    ? []
+    : db('items').whereIn('id', ids).where(visibleTo(viewer, 'items'));
+
 /** Those that the viewer may read, in two queries however many are asked for. */
 export async function findSubjects(
   { db, clock }: Context,
@@ -40,9 +45,7 @@ export async function findSubjects(
     refs.filter(ref => ref.subjectType === type).map(ref => ref.subjectId);
   const saleIds = idsOf('sale');
 
-  const items = await db('items')
-    .whereIn('id', idsOf('item'))
-    .where(visibleTo(viewer, 'items'));
+  const items = await findVisibleItems(db, viewer, idsOf('item'));
   const linkedIds = items.flatMap(item => item.saleId ?? []);
   const sales = await findVisibleSales(db, viewer, [...saleIds, ...linkedIds]);
 

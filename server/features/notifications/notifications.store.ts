@@ -2,12 +2,15 @@ import type { Page, PageQuery } from '#domain/api/parameters';
 import { toTimestamp } from '#domain/fields';
 import type { AppNotification } from '#domain/notification';
 import type { Knex } from 'knex';
+import { hotQueryByIds } from '../../platform/database/hot-query';
 import { newestFirst } from '../../platform/paging';
 import type { News, NotificationRow } from '../../platform/tables/messaging';
 import type { Member } from '../../policy/viewer';
 import { notBlocked, visibleTo } from '../../policy/visibility';
 
 type ShownRow = Omit<AppNotification, 'createdAt'> & { createdAt: number };
+
+type Reader = Pick<Member, 'kind' | 'id'>;
 
 const OWN_COLUMNS = [
   'id',
@@ -21,7 +24,7 @@ const OWN_COLUMNS = [
 ].map(column => `notifications.${column}`);
 
 /** Null unless the notification opens a post that the viewer may read. */
-function postTitle(db: Knex, viewer: Member): Knex.Raw {
+function postTitle(db: Knex, viewer: Reader): Knex.Raw {
   const titleIn = (table: 'sales' | 'items') =>
     db(table)
       .select('title')
@@ -32,7 +35,7 @@ function postTitle(db: Knex, viewer: Member): Knex.Raw {
 }
 
 /** Leaves out news of people and posts that the viewer can no longer see. */
-function shownTo(db: Knex, viewer: Member) {
+function shownTo(db: Knex, viewer: Reader) {
   return db('notifications')
     .join({ actor: 'users' }, 'actor.id', 'notifications.actorId')
     .where('notifications.userId', viewer.id)
@@ -46,7 +49,7 @@ function shownTo(db: Knex, viewer: Member) {
     );
 }
 
-function selectShown(db: Knex, viewer: Member) {
+function selectShown(db: Knex, viewer: Reader) {
   return shownTo(db, viewer)
     .select(OWN_COLUMNS)
     .select({ actorName: 'actor.displayName', title: postTitle(db, viewer) });
@@ -69,10 +72,12 @@ export async function listNotifications(
   return { ...page, results: page.results.map(toNotification) };
 }
 
+const findShown = hotQueryByIds<ShownRow>('notification', (db, userId, id) =>
+  selectShown(db, { kind: 'member', id: userId }).where('notifications.id', id),
+);
+
 export async function findNotification(db: Knex, viewer: Member, id: string) {
-  const row: ShownRow | undefined = await selectShown(db, viewer)
-    .where('notifications.id', id)
-    .first();
+  const [row] = await findShown(db, viewer.id, id);
   return row && toNotification(row);
 }
 
