@@ -1,15 +1,13 @@
 import type { Page } from '#domain/api/parameters';
 import { toTimestamp } from '#domain/fields';
-import type { Item, ItemCard } from '#domain/item';
-import geohash from 'ngeohash';
+import { pointOfItem, type Item, type ItemCard } from '#domain/item';
 import type { Context } from '../../platform/context';
 import type { ItemRow } from '../../platform/tables/items';
 import type { Viewer } from '../../policy/viewer';
+import { geohashOf } from '../geo/geohash';
 import { findSavedItemIds } from '../saved/saved.store';
 import { getSeller } from '../sellers/seller.view';
 import { findLinkedSale, type ItemCardRow } from './items.store';
-
-const GEOHASH_LENGTH = 7;
 
 function toItemCard(item: ItemCardRow, savedIds: Set<string>): ItemCard {
   return {
@@ -62,7 +60,7 @@ export async function toItem(
     photoDetails: item.photos,
     pickupNotes: item.pickupNotes,
     town: item.town,
-    geohash: geohash.encode(item.blurLat, item.blurLng, GEOHASH_LENGTH),
+    geohash: geohashOf(pointOfItem(item)),
     saleId: sale?.id ?? null,
     saleTitle: sale?.title ?? null,
     seller,

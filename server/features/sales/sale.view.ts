@@ -3,16 +3,14 @@ import type { Sale, SaleCard, SaleMarks, SaleStatus } from '#domain/sale';
 import type { Span } from '#domain/sale-dates';
 import { publicPointOf } from '#domain/sale-state';
 import { formatWithOffset } from '#domain/wall-clock';
-import geohash from 'ngeohash';
 import type { Context } from '../../platform/context';
 import type { SaleRow } from '../../platform/tables/sales';
 import { audienceOf, isOver, locationOf } from '../../policy/address';
 import type { Viewer } from '../../policy/viewer';
 import { marksOf, marksOnSale } from '../../policy/viewer-marks';
+import { geohashOf } from '../geo/geohash';
 import { listItemsOfSale } from '../items/sale-items';
 import { getSeller } from '../sellers/seller.view';
-
-const GEOHASH_LENGTH = 7;
 
 export function saleStatusOf(sale: SaleRow, now: number): SaleStatus {
   if (sale.moderation) {
@@ -79,7 +77,6 @@ export async function toSale(
   ]);
   const now = context.clock.now();
   const card = toPublicCard(sale, now);
-  const { lat, lng } = publicPointOf(card);
 
   return {
     ...card,
@@ -87,7 +84,7 @@ export async function toSale(
     ...marksOnSale(marks, sale.id),
     photos: sale.photos.map(photo => photo.url),
     photoDetails: sale.photos,
-    geohash: geohash.encode(lat, lng, GEOHASH_LENGTH),
+    geohash: geohashOf(publicPointOf(card)),
     updatedAt: toTimestamp(sale.updatedAt),
     seller,
     items,
