@@ -52,6 +52,11 @@ describe('registering', () => {
     ['email', 'not an email'],
     ['password', 'short'],
     ['password', 'Password123'],
+    ['password', '00000000'],
+    ['password', '123123123'],
+    ['password', '987654321'],
+    ['password', 'Abcdefgh'],
+    ['password', 'Yardsale1'],
     ['password', 'x'.repeat(129)],
     ['displayName', ' A '],
   ])('names the field when the %s is %j', async (field, value) => {
