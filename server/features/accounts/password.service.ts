@@ -11,12 +11,15 @@ import { findReset, removeResets, saveReset } from './resets.store';
 import { endSessionsOf, startSession } from './sessions';
 import { checkGuess, RESETS_BY_ADDRESS, RESETS_OF_EMAIL } from './throttles';
 import { createToken, hashToken } from './tokens';
-import { findUser, updateUser } from './users.store';
+import { findUser, lockUser, updateUser } from './users.store';
 
 const RESET_LIFETIME_MS = HOUR_MS;
 
 const deadLink = () =>
   invalid({ token: 'This link has expired or was already used.' });
+
+const notCurrent = () =>
+  invalid({ currentPassword: 'This is not your current password.' });
 
 export async function changePassword(
   context: Context,
@@ -33,11 +36,16 @@ export async function changePassword(
   }
   const guess = { email, password: change.currentPassword, clientAddress };
   if (!(await checkGuess(context, guess, currentHash))) {
-    throw invalid({ currentPassword: 'This is not your current password.' });
+    throw notCurrent();
   }
   const passwordHash = await hashNewPassword(change.password);
   await inTransaction(context, async transaction => {
     await removeResets(transaction.db, { userId: member.id });
+    const user = await lockUser(transaction.db, member.id);
+    // The old password must not undo a reset made while it was being checked.
+    if (user?.passwordHash !== currentHash) {
+      throw notCurrent();
+    }
     await updateUser(transaction.db, member.id, { passwordHash });
     await endSessionsOf(transaction, member.id, member.tokenHash);
   });

@@ -54,6 +54,15 @@ describe('changing a password', () => {
     expect((await signIn(owner, TEST_PASSWORD)).status).toBe(200);
   });
 
+  test('works once when two changes overlap', async () => {
+    const owner = await server.register();
+    const replies = await Promise.all([
+      owner.request('changePassword', change()),
+      owner.request('changePassword', change()),
+    ]);
+    expect(replies.map(reply => reply.status).sort()).toEqual([204, 400]);
+  });
+
   test('ends the old password, other sessions and any reset link', async () => {
     const owner = await server.register();
     const other = await (await signIn(owner, TEST_PASSWORD)).json();

@@ -27,11 +27,11 @@ export function findUser(db: Knex, key: UserKey): Promise<UserRow | undefined> {
   return db('users').where(key).first();
 }
 
-/** Holds the row until the transaction ends. */
 export function findUsers(db: Knex, ids: string[]): Promise<UserRow[]> {
   return db('users').whereIn('id', ids);
 }
 
+/** Holds the row until the transaction ends. */
 export function lockUser(db: Knex, id: string): Promise<UserRow | undefined> {
   return db('users').where({ id }).forUpdate().first();
 }
