@@ -5,7 +5,7 @@ import express, { type Express } from 'express';
 import type { Context } from '../platform/context';
 import { notFound, OperatorError } from '../platform/errors';
 import { handleErrors } from './error-handler';
-import { limitRequests } from './request-limit';
+import { limitArrivingUploads, limitRequests } from './request-limit';
 import { routes } from './routes';
 import { securityHeaders } from './security-headers';
 import { serveCall, type Handler } from './serve-call';
@@ -25,6 +25,7 @@ export function createApp(context: Context): Express {
     app[endpoint.method](
       endpoint.path,
       endpoint.produces ? [compression()] : [],
+      endpoint.upload ? [limitArrivingUploads(context.settings)] : [],
       serveCall(context, name, endpoint, handler),
     );
   }

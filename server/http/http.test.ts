@@ -1,5 +1,7 @@
 import { contract } from '#domain/api/contract';
 import { MAX_BODY_BYTES } from '#domain/limits';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../testing/client';
 import { HOME } from '../testing/sales';
@@ -105,4 +107,37 @@ test('a flood is refused, whatever address it claims to come from', async () => 
     204, 204, 204, 429,
   ]);
   expect(Number(responses[3].headers.get('retry-after'))).toBeGreaterThan(0);
+});
+
+test('a page of another site can link here, but not write', async () => {
+  const headers = { 'sec-fetch-site': 'cross-site' };
+  const read = await server.guest.request('checkHealth', { headers });
+  const write = await errorOf('/auth/register', { method: 'POST', headers });
+  expect([read.status, write.status]).toEqual([204, 403]);
+});
+
+test('uploads that stall hold only so much, and only until they are cut', async () => {
+  const strict = await startTestServer({ env: { RATE_LIMIT_FACTOR: '0.05' } });
+  onTestFinished(strict.stop);
+  const { token } = await strict.register();
+  const url = `${strict.url}/media`;
+  const headers = { authorization: `Bearer ${token}` };
+  async function statusOfAnother() {
+    const body = 'not a photo';
+    return (await fetch(url, { method: 'POST', headers, body })).status;
+  }
+
+  const stalled = request(url, {
+    method: 'POST',
+    headers: {
+      ...headers,
+      'content-type': 'multipart/form-data; boundary=x',
+      expect: '100-continue',
+    },
+  }).on('error', () => {});
+  await once(stalled, 'continue');
+  expect(await statusOfAnother()).toBe(429);
+
+  stalled.destroy();
+  await expect.poll(statusOfAnother).toBe(400);
 });

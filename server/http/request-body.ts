@@ -5,7 +5,7 @@ import multer from 'multer';
 import { promisify } from 'node:util';
 import { codeOf, invalid, Refusal } from '../platform/errors';
 
-// Tokens are never cookies, so a body is safe to read whatever its label.
+// Other sites' pages cannot write, so a body is safe to read whatever its label.
 const parseJson = promisify(
   express.json({ limit: MAX_BODY_BYTES, type: () => true }),
 );

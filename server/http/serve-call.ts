@@ -2,8 +2,9 @@ import type { Endpoint } from '#domain/api/endpoint';
 import type { Request, RequestHandler, Response } from 'express';
 import { findMember } from '../features/accounts/sessions';
 import type { RawReply } from '../features/route';
+import { clientAt } from '../platform/client-address';
 import type { Context } from '../platform/context';
-import { parseOrRefuse, unauthenticated } from '../platform/errors';
+import { forbidden, parseOrRefuse, unauthenticated } from '../platform/errors';
 import { GUEST, requireAccess, type Viewer } from '../policy/viewer';
 import { readJson, readUpload } from './request-body';
 import { sendJson } from './send-json';
@@ -25,13 +26,14 @@ export function serveCall(
     response.setHeader('Date', new Date(context.clock.now()).toUTCString());
     response.setHeader('Cache-Control', 'no-store');
 
+    refuseWriteFromOtherSite(endpoint, request);
     const viewer = await identify(context, request);
     requireAccess(viewer, access);
 
     const reply = await handler({
       context,
       viewer,
-      clientAddress: request.ip ?? '',
+      clientAddress: clientAt(request.ip),
       origin:
         context.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
       params: params && parseOrRefuse(params, request.params),
@@ -41,6 +43,13 @@ export function serveCall(
     });
     send(response, endpoint, reply);
   };
+}
+
+/** Or any page could register and guess passwords from its visitors' addresses. */
+function refuseWriteFromOtherSite({ method }: Endpoint, { headers }: Request) {
+  if (method !== 'get' && headers['sec-fetch-site'] === 'cross-site') {
+    throw forbidden('A page of another site cannot make this call.');
+  }
 }
 
 /** A token that no longer works is refused everywhere, so the app signs out. */

@@ -3,6 +3,7 @@ import { SECOND_MS } from '#domain/units';
 import type { IncomingMessage } from 'node:http';
 import proxyAddress from 'proxy-addr';
 import type { WebSocket } from 'ws';
+import { clientAt, limitHeldAtOnce } from '../platform/client-address';
 import { scaledLimit } from '../platform/quota';
 import type { Settings } from '../platform/settings';
 
@@ -44,26 +45,16 @@ export function superviseSocket(socket: WebSocket, settings: Settings) {
 
 /** Gives a check that counts a request's socket for as long as it stays open. */
 export function limitSocketsPerAddress(settings: Settings) {
-  const allowance = scaledLimit(SOCKETS_PER_ADDRESS, settings);
+  const hold = limitHeldAtOnce(scaledLimit(SOCKETS_PER_ADDRESS, settings));
   const proxies = settings.TRUST_PROXY;
   const isTrusted = Array.isArray(proxies)
     ? proxyAddress.compile(proxies)
     : (_address: string, hop: number) => hop < proxies;
-  const counts = new Map<string, number>();
-
-  function adjust(address: string, change: number): number {
-    const count = (counts.get(address) ?? 0) + change;
-    if (count === 0) {
-      counts.delete(address);
-    } else {
-      counts.set(address, count);
-    }
-    return count;
-  }
 
   return function admit(request: IncomingMessage): boolean {
-    const address = proxyAddress(request, isTrusted);
-    request.socket.on('close', () => adjust(address, -1));
-    return adjust(address, 1) <= allowance;
+    const client = clientAt(proxyAddress(request, isTrusted));
+    const { isAllowed, release } = hold(client, 1);
+    request.socket.on('close', release);
+    return isAllowed;
   };
 }
