@@ -17,7 +17,7 @@ export const messageSchema = z.object({
   saleId: idSchema.optional().describe('The sale whose address was shared'),
   address: saleLocationSchema
     .optional()
-    .describe('Present for as long as the reader may see it'),
+    .describe('Present for as long as the buyer may see it'),
   masked: z.boolean().describe('Contact details were taken out of the body'),
   hidden: z.boolean().describe('Its content is withheld by moderation'),
   createdAt: timestampSchema,

@@ -1,7 +1,7 @@
 import type { SaleLocation } from '#domain/sale';
 import type { Knex } from 'knex';
 import type { SaleRow } from '../platform/tables/sales';
-import type { Viewer } from './viewer';
+import type { Identity } from './viewer';
 
 /**
  * Who is asking. A `grantee` was sent the address. A `collector` is a grantee
@@ -41,7 +41,7 @@ export function locationOf(
 
 export async function audienceOf(
   db: Knex,
-  viewer: Viewer,
+  viewer: Identity,
   sale: SaleRow,
 ): Promise<Audience> {
   if (viewer.kind === 'guest') {

@@ -88,10 +88,13 @@ test('an item with no linked sale has no address to share', async () => {
   expect((await share(seller, thread)).status).toBe(409);
 });
 
-test('moving the sale takes it back', async () => {
+test('moving the sale takes it back, as its seller can see', async () => {
   const thread = await threadWithCard(sale);
   await changeSale(seller, sale, { street: '99 Other Road', exactLat: 39.4 });
   expect(await streetsSeen(thread)).toEqual([undefined, undefined]);
+  expect(await messagesIn(seller, thread)).toEqual(
+    await messagesIn(buyer, thread),
+  );
 });
 
 test.each(['seller', 'buyer'])(

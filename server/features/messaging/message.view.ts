@@ -3,32 +3,32 @@ import type { Message } from '#domain/message';
 import type { SaleLocation } from '#domain/sale';
 import { memoize, pick } from 'es-toolkit';
 import type { Context } from '../../platform/context';
-import type { MessageRow } from '../../platform/tables/messaging';
+import type { MessageRow, ThreadRow } from '../../platform/tables/messaging';
 import { audienceOf, locationOf } from '../../policy/address';
-import type { Member } from '../../policy/viewer';
+import type { Identity, Member } from '../../policy/viewer';
 import { findSubjects, findVisibleSales, subjectOf } from './subjects.store';
 import { getOwnThread } from './threads.store';
 
-/** A card holds only a reference, so each reading asks the policy again. */
+/**
+ * A card holds only a reference, so each reading asks the policy again. The
+ * seller sees it as the buyer does, and so knows when to send a new one.
+ */
 async function findSharedAddress(
   context: Context,
-  viewer: Member,
-  threadId: string,
+  thread: ThreadRow,
   saleId: string,
 ): Promise<SaleLocation | undefined> {
   const { db, clock } = context;
-  const thread = await getOwnThread(db, viewer.id, threadId);
-  const [sale] = await findVisibleSales(db, viewer, [saleId]);
+  const buyer: Identity = { kind: 'member', id: thread.buyerId };
+  const [sale] = await findVisibleSales(db, buyer, [saleId]);
   if (sale?.sellerId !== thread.sellerId) {
     return undefined;
   }
 
-  const subject = subjectOf(
-    thread,
-    await findSubjects(context, viewer, [thread]),
-  );
+  const subjects = await findSubjects(context, buyer, [thread]);
+  const subject = subjectOf(thread, subjects);
   const isItemForSale = subject?.subjectType === 'item' && !subject.isSold;
-  const audience = await audienceOf(db, viewer, sale);
+  const audience = await audienceOf(db, buyer, sale);
   const location = locationOf(
     sale,
     audience === 'grantee' && isItemForSale ? 'collector' : audience,
@@ -43,9 +43,10 @@ export function messagePresenter(
   viewer: Member,
   threadId: string,
 ): (row: MessageRow) => Promise<Message> {
-  const addressOf = memoize((saleId: string) =>
-    findSharedAddress(context, viewer, threadId, saleId),
-  );
+  const addressOf = memoize(async (saleId: string) => {
+    const thread = await getOwnThread(context.db, viewer.id, threadId);
+    return findSharedAddress(context, thread, saleId);
+  });
 
   return async row => {
     const envelope = {

@@ -5,7 +5,7 @@ import type { Knex } from 'knex';
 import type { Context } from '../../platform/context';
 import type { SaleRow } from '../../platform/tables/sales';
 import { isOver } from '../../policy/address';
-import type { Viewer } from '../../policy/viewer';
+import type { Identity } from '../../policy/viewer';
 import { visibleTo } from '../../policy/visibility';
 
 /** The sale or item that a thread is about. */
@@ -27,10 +27,10 @@ const summarise = ({ id, sellerId, title, photos }: Post) => ({
   cover: pick(photos[0], ['url', 'placeholder']),
 });
 
-export const findVisibleSales = (db: Knex, viewer: Viewer, ids: string[]) =>
+export const findVisibleSales = (db: Knex, viewer: Identity, ids: string[]) =>
   db('sales').whereIn('id', ids).where(visibleTo(viewer, 'sales'));
 
-const findVisibleItems = (db: Knex, viewer: Viewer, ids: string[]) =>
+const findVisibleItems = (db: Knex, viewer: Identity, ids: string[]) =>
   ids.length === 0
     ? []
     : db('items').whereIn('id', ids).where(visibleTo(viewer, 'items'));
@@ -38,7 +38,7 @@ const findVisibleItems = (db: Knex, viewer: Viewer, ids: string[]) =>
 /** Those that the viewer may read, in two queries however many are asked for. */
 export async function findSubjects(
   { db, clock }: Context,
-  viewer: Viewer,
+  viewer: Identity,
   refs: SubjectRef[],
 ): Promise<Subject[]> {
   const idsOf = (type: SubjectRef['subjectType']) =>
