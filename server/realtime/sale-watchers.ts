@@ -2,6 +2,7 @@ import { metresBetween, type Point } from '#domain/geo';
 import { publicPointOf } from '#domain/sale-state';
 import { METRES_PER_KM } from '#domain/units';
 import { Cron } from 'croner';
+import { sendRevealNotices } from '../features/notifications/sale-notices';
 import { findSalesChangedByTime } from '../features/sales/timed-changes.store';
 import { locationOf } from '../policy/address';
 import { selectBlockedIds } from '../policy/visibility';
@@ -65,6 +66,10 @@ export function watchTheClock(hub: Hub): () => void {
       await tellWatchers(hub, { saleId, sellerId, points });
     }
     since = now;
+    // A job does this too, but only once a minute.
+    if (sales.length > 0) {
+      await sendRevealNotices(hub.context);
+    }
   }
 
   const schedule = new Cron(EVERY_SECOND, { protect: true }, () =>

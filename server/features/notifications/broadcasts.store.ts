@@ -49,10 +49,18 @@ export async function takeOldestBroadcast(transaction: Knex) {
   return broadcast;
 }
 
-/** Records up to when timed reveals have been told, and gives the time before. */
-export async function moveRevealCheckpoint(db: Knex, time: number) {
+/**
+ * Records up to when timed reveals have been told, and gives the time before.
+ * It never moves back, so processes whose clocks differ tell nothing twice.
+ */
+export async function moveRevealCheckpoint(transaction: Knex, time: number) {
   const name = 'reveals-told-until';
-  const earlier = await db('counters').where({ name }).first();
-  await db('counters').insert({ name, value: time }).onConflict('name').merge();
-  return earlier?.value ?? 0;
+  await takeTurn(transaction, name);
+  const checkpoint = await transaction('counters').where({ name }).first();
+  const before = checkpoint?.value ?? 0;
+  await transaction('counters')
+    .insert({ name, value: Math.max(before, time) })
+    .onConflict('name')
+    .merge();
+  return before;
 }

@@ -205,6 +205,19 @@ describe('changes to a sale', () => {
     const told = [{ type: 'address_revealed', refId: sale.id, count: 1 }];
     expect(seen).toMatchObject([[], told, told]);
   });
+
+  test('an open app hears of a timed reveal without waiting for the job', async () => {
+    const sale = await postSale(seller, { revealAt: '2027-05-14T09:00' });
+    await save(shopper, 'sale', sale);
+    await shopper.socket.settle({ type: 'sales:watch', saleIds: [sale.id] });
+
+    server.clock.set(sale.revealAt);
+    const { notification } = await shopper.socket.next('notification:new');
+    await server.runJobs();
+
+    expect(notification).toMatchObject({ type: 'address_revealed', count: 1 });
+    expect(await notificationsOf(shopper)).toEqual([notification]);
+  });
 });
 
 test('a thread has one notification, without the words, counting what is unread', async () => {
