@@ -18,12 +18,8 @@ function maskFound(text: string, find: (folded: string) => Stretch[]): string {
   return position === 0 ? text : result + text.slice(offsets[position]);
 }
 
-/** Hides phone numbers and emails. Masking the result again changes nothing. */
+/** Hides phone numbers and emails. */
 export function maskContacts(text: string): { text: string; masked: boolean } {
   const result = maskFound(maskFound(text, findEmails), findPhones);
-  if (result === text) {
-    return { text, masked: false };
-  }
-  // A mask may have covered the words that excused a number beside it.
-  return { text: maskContacts(result).text, masked: true };
+  return { text: result, masked: result !== text };
 }

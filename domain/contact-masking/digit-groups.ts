@@ -12,10 +12,13 @@ const NUMBER_WORDS =
   twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen`.split(
     /\s+/,
   );
+const SPANISH_DIGITS =
+  'cero uno dos tres cuatro cinco seis siete ocho nueve'.split(' ');
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 const DIGITS_OF = new Map([
   ...NUMBER_WORDS.map((word, value) => [word, `${value}`] as const),
+  ...SPANISH_DIGITS.map((word, value) => [word, `${value}`] as const),
   ...TENS.map((word, index) => [word, `${index + 2}0`] as const),
   ...Object.entries({ hundred: '00', oh: '0', o: '0', l: '1', i: '1' }),
 ]);
@@ -32,10 +35,11 @@ const NUMERAL = new RegExp(
 const DAY = '(?:[0-2]?\\d|3[01])';
 const YEAR = '(?:19|20)\\d\\d';
 
-/** Numbers that say what they are: prices, times and dates. */
+/** Numbers that say what they are: prices, ordinals, times and dates. */
 const EXPLAINED = new RegExp(
   [
     '[$€£] ?\\d{1,6}(?:,\\d{3})?(?:\\.\\d\\d)?\\b',
+    '\\b\\d{1,3}(?:st|nd|rd|th)\\b',
     `\\b\\d{1,2}(?::\\d\\d\\b|(?:[:.]?\\d\\d)? ?[ap]m\\b)`,
     `\\b${YEAR}[-/.]${DAY}[-/.]${DAY}\\b`,
     `\\b${DAY}[-/.]${DAY}[-/.]${YEAR}\\b`,

@@ -45,6 +45,14 @@ const MAIL_TALK = new RegExp(
     zelle venmo e-?transfer`)}\\b`,
 );
 
+/** Each has the part to mask as its one group, at its end. */
+const OTHER_FORMS = [
+  // My gmail is kim88
+  `\\b${PROVIDER}(?: address| name)?(?: is|:) ([a-z]{1,30}[._]?[a-z]{0,30}\\d{1,6})\\b(?![.@]\\w)`,
+  // k i m @ e x a m p l e . o r g
+  '\\b((?:[\\w.] ){3,40}@(?: [a-z.]){5,40})\\b',
+].map(pattern => new RegExp(pattern, 'g'));
+
 interface Candidate {
   lead: string;
   name: string;
@@ -56,7 +64,8 @@ function isEmail({ lead, name, at, domain }: Candidate): boolean {
   const isProse = PROSE.test(name);
   const hasKnownEnding = KNOWN_ENDING.test(domain);
   const isProvider = KNOWN_PROVIDER.test(domain);
-  if (at === ' on ') {
+  // Outlook is also the name of many a street.
+  if (at === ' on ' || at + domain === ' at outlook') {
     return (
       isProvider && !isProse && (HANDLE.test(name) || MAIL_TALK.test(lead))
     );
@@ -80,8 +89,7 @@ function isEmail({ lead, name, at, domain }: Candidate): boolean {
   return (isDisguised || clause === '') && !SHOP_TALK.test(clause + name);
 }
 
-/** Takes folded text. */
-export function findEmails(text: string): Stretch[] {
+function findAroundAt(text: string): Stretch[] {
   return [...text.matchAll(AT)].flatMap(({ 0: at, index }) => {
     const after = textAfter(text, index + at.length);
     const domain = DOMAINS.map(shape => shape.exec(after)?.[0]).find(Boolean);
@@ -95,3 +103,17 @@ export function findEmails(text: string): Stretch[] {
       : [];
   });
 }
+
+function findOtherForms(text: string): Stretch[] {
+  const matches = OTHER_FORMS.flatMap(form => [...text.matchAll(form)]);
+  return matches.map(({ 0: whole, 1: contact = '', index }) => {
+    const end = index + whole.length;
+    return { start: end - contact.length, end };
+  });
+}
+
+/** Takes folded text. */
+export const findEmails = (text: string): Stretch[] =>
+  [...findAroundAt(text), ...findOtherForms(text)].sort(
+    (a, b) => a.start - b.start,
+  );

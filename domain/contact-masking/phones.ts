@@ -5,16 +5,20 @@ const MIN_DIGITS = 7;
 const MAX_DIGITS = 17;
 
 /** What may stand between the groups of one number. */
-const JOINT = /^(?:[^a-z\d;:?!&=%$•"']{0,4}|,? (?:dash|dot|(?:and )?then) )$/;
+const JOINT =
+  /^(?:[^a-z\d;:?!&=%$•"'#]{0,4}|#|,? (?:dash|dot|(?:and )?then) )$/;
 /** A joint at which one number may also end and another begin. */
 const LOOSE_JOINT = /[ ,/]/;
 
-const CALL_TALK = new RegExp(
-  `\\b${anyOf(`call text txt ring dial phone ph tel cell mobile landline sms
-    whats\\s?app signal zelle venmo reach contact
-    (?:my|his|her|our)\\s(?:number|num|no|#)`)}(?:me)?(?![a-z])[^\\d.?!]{0,20}\\.? ?$`,
-);
 const NUMBER = anyOf('number num\\.? no\\.? # code id');
+const CALL_WORD = anyOf(`call text txt ph tel landline sms whats\\s?app zelle
+  venmo reach (?:my|his|her|our)\\s(?:number|num|no|#)`);
+/** These are also things for sale, as in "ring sizes" or "phone cases". */
+const CALL_OR_GOODS = anyOf('ring dial phone cell mobile signal contact');
+const CALL_TALK = new RegExp(
+  `\\b${CALL_WORD}(?:me)?(?![a-z])[^\\d.?!]{0,20}\\.? ?$|` +
+    `\\b${CALL_OR_GOODS}(?:[-:,( ]|${NUMBER}|me|us|at|on|is){0,8}$`,
+);
 /** Everyday words, as in "thanks a lot", are labels only before "number". */
 const LABEL = new RegExp(
   `\\b${anyOf(`serial s/?n model part p/n isbn(?:-?1[03])? upc ean sku asin vin
@@ -26,6 +30,9 @@ const UNIT = new RegExp(
   `^ ?${anyOf(`cm mm km ft feet inch(?:es)? lbs? kg oz miles watts? rpm btu
     dollars bucks usd euros? obo pieces?`)}\\b`,
 );
+
+/** A price or a size such as 12.50, unlike a number with dots throughout. */
+const DECIMAL = /(?:^|[ ,])\d+\.\d\d?(?:[ ,]|$)/;
 
 const digitsIn = (groups: DigitGroup[]) =>
   groups.map(group => group.digits).join('');
@@ -81,7 +88,11 @@ function isPhone(text: string, groups: DigitGroup[], at: Stretch): boolean {
   if (/^(?:1.)?\d{3}(?:[-.]|\) ?)\d{3}[-.]\d{4}$/.test(written)) {
     return true;
   }
-  if (isList(groups) || UNIT.test(textAfter(text, at.end))) {
+  if (
+    isList(groups) ||
+    DECIMAL.test(written) ||
+    UNIT.test(textAfter(text, at.end))
+  ) {
     return false;
   }
   const before = textBefore(text, at.start);
