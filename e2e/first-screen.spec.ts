@@ -44,3 +44,10 @@ test("a shared link's text does not wait for the map's code", async ({
     page.getByRole('region', { name: 'Map of the approximate area' }),
   ).toBeVisible();
 });
+
+test('a link that was cut short leads on to the Map', async ({ openApp }) => {
+  const page = await openApp({ path: '/sale/3f2a9' });
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await page.getByRole('button', { name: 'See sales nearby' }).click();
+  await expect(page).toHaveURL('/map');
+});

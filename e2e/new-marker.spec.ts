@@ -39,6 +39,7 @@ test('opening a sale clears its marker everywhere, and for good', async ({
   await expect(page.getByRole('tab', { name: 'Map, 2 new' })).toBeVisible();
 
   await openAndReturn(page, 'Attic finds');
+  await expect(saleRow(page, 'Attic finds')).toBeInViewport({ ratio: 1 });
   await expect(newMarkers(page)).toHaveCount(1);
   await expect(saleRow(page, 'Attic finds')).not.toHaveAccessibleName(/^New/);
   await expect(page.getByRole('tab', { name: 'Map, 1 new' })).toBeVisible();

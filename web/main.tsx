@@ -1,3 +1,4 @@
+import './no-eval';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { fetchAllAhead } from '../src/components/on-demand.web';

@@ -22,3 +22,12 @@ body {
   display: flex;
   flex-direction: column;
 }
+
+/*
+ * As on a phone, a screen that another covers keeps its size. With none, the
+ * drawer would close, maps would lose their view and lists their place.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -4,7 +4,7 @@ import {
   type MapMouseEvent,
   type MarkerOptions,
 } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { geoApi } from '#domain/api/geo';
 import { contains, type Bounds } from '#domain/bounds';
@@ -58,26 +58,16 @@ export function BrowserMap({
     centre && coverage?.areas.every(area => !contains(area, centre));
   useBlurAreas(map, blurAreas);
 
-  // A screen under another one has no size: it has no view to report, and a
-  // focus that it is given has to wait.
-  const missedFocus = useRef<Bounds>(null);
-  const hasSize = () => Boolean(container.current?.clientWidth);
-
-  const show = useEffectEvent((bounds: Bounds) => {
-    missedFocus.current = hasSize() ? null : bounds;
-    if (hasSize()) {
-      map?.fitBounds([bounds.west, bounds.south, bounds.east, bounds.north], {
-        padding: { ...covered, left: 0, right: 0 },
-        animate: centre !== undefined,
-        linear: true,
-      });
-    }
+  const show = useEffectEvent(({ west, south, east, north }: Bounds) => {
+    map?.fitBounds([west, south, east, north], {
+      padding: { ...covered, left: 0, right: 0 },
+      animate: centre !== undefined,
+      linear: true,
+    });
   });
 
   const reportViewport = useEffectEvent(() => {
-    if (missedFocus.current) {
-      show(missedFocus.current);
-    } else if (map && hasSize()) {
+    if (map) {
       const viewport = viewportOf(map, covered);
       setCentre(viewport.centre);
       onSettled?.(viewport);

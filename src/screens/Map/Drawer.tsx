@@ -46,10 +46,7 @@ export function useDrawer() {
   );
 
   function measureStage({ nativeEvent }: LayoutChangeEvent) {
-    // A browser gives a screen no height while another lies over it.
-    if (nativeEvent.layout.height > 0) {
-      setStageHeight(nativeEvent.layout.height);
-    }
+    setStageHeight(nativeEvent.layout.height);
   }
 
   return {
