@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 import { readdirSync } from 'node:fs';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { photoStorageOf } from '../../platform/photo-storage/open';
+import { postItem } from '../../testing/items';
 import { fetchPhoto } from '../../testing/photos';
 import {
   changeSale,
@@ -13,6 +14,7 @@ import {
   uploadPhoto,
 } from '../../testing/sales';
 import { startTestServer } from '../../testing/server';
+import { openSocket } from '../../testing/socket';
 import { develop } from './darkroom';
 
 let server;
@@ -143,6 +145,27 @@ describe('a photo', () => {
     expect(await statusOf(sale.cover.url)).toBe(200);
     await moderate('users', seller, 'hidden');
     expect(await statusOf(sale.cover.url)).toBe(404);
+  });
+
+  test('of a hidden item or message is withheld too', async () => {
+    const item = await postItem(seller);
+    const shopper = await server.register('Sample shopper');
+    const thread = await shopper.call('openThread', {
+      body: { subjectType: 'item', subjectId: item.id },
+    });
+    const photoUrl = await uploadPhoto(shopper);
+    const socket = await openSocket(server, shopper);
+    const { message } = await socket.sendMessage(thread, {
+      kind: 'photo',
+      photoUrl,
+    });
+    const statuses = () =>
+      Promise.all([item.cover.url, photoUrl].map(statusOf));
+    expect(await statuses()).toEqual([200, 200]);
+
+    await moderate('items', item, 'hidden');
+    await moderate('messages', message, 'hidden');
+    expect(await statuses()).toEqual([404, 404]);
   });
 
   test("goes with its owner's account", async () => {
