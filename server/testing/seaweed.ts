@@ -35,6 +35,7 @@ export async function startSeaweed() {
     ip: '127.0.0.1',
     'ip.bind': '127.0.0.1',
     'master.telemetry': false,
+    'master.peers': 'none',
     'master.volumeSizeLimitMB': 16,
     'volume.minFreeSpace': 0,
     'filer.localSocket': join(folder, 'filer.sock'),

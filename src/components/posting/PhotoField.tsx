@@ -1,7 +1,8 @@
 import Library from '@material-design-icons/svg/filled/add_photo_alternate.svg';
 import Camera from '@material-design-icons/svg/filled/photo_camera.svg';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pickOrExplain } from '../../libs/posting/choose-photos';
@@ -27,7 +28,7 @@ interface Props {
   error?: string;
 }
 
-export function PhotoField({ list, error }: Props) {
+function Photos({ list, error }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { photos, max, refusals, isAdding, add } = list;
@@ -80,6 +81,18 @@ export function PhotoField({ list, error }: Props) {
     </View>
   );
 }
+
+const shown = ({ list, error }: Props) => [
+  list.photos,
+  list.refusals,
+  list.isAdding,
+  error,
+];
+
+/** Typing elsewhere in the form does not render the photos again. */
+export const PhotoField = memo(Photos, (before, after) =>
+  isEqual(shown(before), shown(after)),
+);
 
 const useStyles = themedStyles(palette => ({
   field: { gap: 10 },

@@ -41,10 +41,12 @@ export const BLANK_SALE: SaleValues = {
 const deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Until the address is known, the sale is taken to be where the device is. */
-export const zoneOf = ({ pin }: SaleValues) =>
+export const zoneOf = ({ pin }: Pick<SaleValues, 'pin'>) =>
   pin?.locality?.timeZone ?? deviceZone;
 
-export function revealAtOf(values: SaleValues) {
+export function revealAtOf(
+  values: Pick<SaleValues, 'reveal' | 'dates' | 'pin'>,
+) {
   const { reveal, dates } = values;
   return reveal ? revealTimeOf(reveal, dates, zoneOf(values)) : undefined;
 }

@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { addressKey, marksAddress, pinAfterLookup } from '#domain/address-pin';
-import { geoApi } from '#domain/api/geo';
+import { geoApi, type TypedAddress } from '#domain/api/geo';
 import { ApiError } from '../../services/api-error';
 import { useDebounced } from '../hooks/useDebounced';
 import { useOnline } from '../hooks/useOnline';
@@ -23,10 +23,12 @@ export interface AddressLookup {
     | 'settled';
   /** What the server has against the postal code. */
   refusal?: string;
+  /** The geocoder placed the pin for another address, and none is on its way. */
+  isPinOutdated: boolean;
   retry: () => void;
 }
 
-function useAddressAtRest(values: SaleValues) {
+function useAddressAtRest(values: TypedAddress) {
   const postalCode = useDebounced(values.postalCode.trim(), TYPING_PAUSE_MS);
   const street = useDebounced(values.street.trim(), TYPING_PAUSE_MS);
   return { postalCode, street };
@@ -61,7 +63,7 @@ export function useAddressLookup(
     }
   }, [form, place, postalCode, street]);
 
-  function status(): AddressLookup['status'] {
+  function findStatus(): AddressLookup['status'] {
     if (!isComplete) {
       return 'incomplete';
     }
@@ -81,11 +83,16 @@ export function useAddressLookup(
     return isOnline ? 'failed' : 'offline';
   }
 
-  return { status: status(), refusal, retry: () => query.refetch() };
+  const status = findStatus();
+  const isPinOutdated =
+    pin?.placedBy === 'geocoder' && !isPinned && status !== 'searching';
+  return { status, refusal, isPinOutdated, retry: query.refetch };
 }
 
 /** Completions of a street line that does not yet name a house. */
-export function useStreetSuggestions(values: SaleValues): string[] {
+export function useStreetSuggestions(
+  values: Pick<SaleValues, 'postalCode' | 'street' | 'pin'>,
+): string[] {
   const body = useAddressAtRest(values);
   const isFound = marksAddress(values.pin, values) && values.pin?.isConfirmed;
   const enabled = Boolean(body.postalCode && body.street) && !isFound;

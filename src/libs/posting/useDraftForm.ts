@@ -1,5 +1,5 @@
 import { cloneDeep, isEqual } from 'es-toolkit';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { get, useForm, type DefaultValues } from 'react-hook-form';
 import { showToast } from '../feedback/toast';
 import { t } from '../i18n/i18n';
@@ -22,6 +22,8 @@ export function useDraftForm<Values extends PostValues>(
 ) {
   const { drafts, queue } = posts;
   const userId = useUser()?.id;
+  const ownerId = useRef(userId);
+  ownerId.current ??= userId;
   const [opened] = useState(() => openDraft(drafts.get(), start));
   const [untouched] = useState(() => contentOf(start));
   const { id, original } = opened;
@@ -45,10 +47,14 @@ export function useDraftForm<Values extends PostValues>(
   });
   const readPhotos = () => (drafts.find(id) ?? untouched).photos;
 
+  /** A photo or a pin can arrive after Publish, or after the session has ended. */
+  const isClosed = () =>
+    queue.get().some(write => write.id === id) ||
+    posts.lastSent.get()?.id === id ||
+    (ownerId.current !== undefined && ownerId.current !== currentUser()?.id);
+
   function save(photos = readPhotos()) {
-    // Photos are added one by one, and the session can end between two.
-    const hasOwnerLeft = userId !== undefined && userId !== currentUser()?.id;
-    if (isQueued || publishedId || hasOwnerLeft) {
+    if (isClosed()) {
       return;
     }
     const draft = { ...latest(), photos };
@@ -104,7 +110,8 @@ export function useDraftForm<Values extends PostValues>(
 
   return {
     form,
-    values: form.watch(),
+    // The form changes its values in place, which would defeat comparing them.
+    values: cloneDeep(form.watch()),
     original: original?.values,
     photos,
     setback: stored?.setback,

@@ -5,55 +5,58 @@ import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
 import { useStreetSuggestions } from '../../libs/posting/useAddressLookup';
-import type { FieldProps } from './field-props';
+import { formPart } from './form-part';
 
-export function AddressFields({ form, values, errorAt }: FieldProps) {
-  const { t } = useTranslation();
-  const suggestions = useStreetSuggestions(values);
-  return (
-    <View>
-      <View style={styles.row}>
-        <FieldAnchor name="postalCode" style={styles.postalCode}>
-          <FormTextField
-            control={form.control}
-            name="postalCode"
-            label={t('posting.where.postalCode')}
-            error={errorAt('postalCode')}
-            autoComplete="postal-code"
-            autoCapitalize="characters"
-            autoCorrect={false}
-            keyboardType="numbers-and-punctuation"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('street')}
+export const AddressFields = formPart(
+  ['postalCode', 'street', 'pin'],
+  function Address({ form, values, errors }) {
+    const { t } = useTranslation();
+    const suggestions = useStreetSuggestions(values);
+    return (
+      <View>
+        <View style={styles.row}>
+          <FieldAnchor name="postalCode" style={styles.postalCode}>
+            <FormTextField
+              control={form.control}
+              name="postalCode"
+              label={t('posting.where.postalCode')}
+              error={errors.postalCode}
+              autoComplete="postal-code"
+              autoCapitalize="characters"
+              autoCorrect={false}
+              keyboardType="numbers-and-punctuation"
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('street')}
+            />
+          </FieldAnchor>
+          <FieldAnchor name="street" style={styles.street}>
+            <FormTextField
+              control={form.control}
+              name="street"
+              label={t('posting.where.street')}
+              placeholder={t('posting.where.streetExample')}
+              error={errors.street}
+              autoComplete="address-line1"
+              autoCapitalize="words"
+              autoCorrect={false}
+              enterKeyHint="done"
+            />
+          </FieldAnchor>
+        </View>
+        {suggestions.map(street => (
+          <ListRow
+            key={street}
+            icon={Place}
+            title={street}
+            right={null}
+            onPress={() => form.setValue('street', street)}
           />
-        </FieldAnchor>
-        <FieldAnchor name="street" style={styles.street}>
-          <FormTextField
-            control={form.control}
-            name="street"
-            label={t('posting.where.street')}
-            placeholder={t('posting.where.streetExample')}
-            error={errorAt('street')}
-            autoComplete="address-line1"
-            autoCapitalize="words"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-        </FieldAnchor>
+        ))}
       </View>
-      {suggestions.map(street => (
-        <ListRow
-          key={street}
-          icon={Place}
-          title={street}
-          right={null}
-          onPress={() => form.setValue('street', street)}
-        />
-      ))}
-    </View>
-  );
-}
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },

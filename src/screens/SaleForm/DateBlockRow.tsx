@@ -22,7 +22,7 @@ import { WallClockPicker } from './WallClockPicker';
 interface Props {
   index: number;
   block: DateBlock;
-  errorAt: (field: string) => string | undefined;
+  errors: Record<string, string | undefined>;
   onChange: (block: DateBlock) => void;
   onRemove: () => void;
 }
@@ -30,7 +30,7 @@ interface Props {
 export function DateBlockRow({
   index,
   block,
-  errorAt,
+  errors,
   onChange,
   onRemove,
 }: Props) {
@@ -38,8 +38,8 @@ export function DateBlockRow({
   const { start, end } = block;
   const number = index + 1;
   const endsLater = dayOf(end) !== dayOf(start);
-  const startError = errorAt(`dates.${index}.start`);
-  const endError = errorAt(`dates.${index}.end`);
+  const startError = errors[`dates.${index}.start`];
+  const endError = errors[`dates.${index}.end`];
 
   const ending = {
     value: end,

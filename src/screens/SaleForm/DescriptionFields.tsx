@@ -11,106 +11,120 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { FormTextField } from '../../components/FormTextField';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
 import { pricingPhrases } from '../../libs/utils/pricing-notes.utils';
-import type { FieldProps } from './field-props';
+import { formPart } from './form-part';
 
-export function DescriptionFields(props: FieldProps) {
+export const TitleField = formPart(['title'], function Title({ form, errors }) {
   const { t } = useTranslation();
   return (
-    <>
-      <FieldAnchor name="title">
-        <FormTextField
-          control={props.form.control}
-          name="title"
-          label={t('posting.what.saleTitle')}
-          placeholder={t('posting.what.titleExample')}
-          maxCharacters={TEXT_LENGTH.title.max}
-          enterKeyHint="done"
-          error={props.errorAt('title')}
+    <FieldAnchor name="title">
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('posting.what.saleTitle')}
+        placeholder={t('posting.what.titleExample')}
+        maxCharacters={TEXT_LENGTH.title.max}
+        enterKeyHint="done"
+        error={errors.title}
+      />
+    </FieldAnchor>
+  );
+});
+
+export const CategoriesField = formPart(
+  ['categories'],
+  function Categories({ form, values, errors }) {
+    const { t } = useTranslation();
+    return (
+      <FieldAnchor name="categories">
+        <CategoryChips
+          label={t('posting.what.categories')}
+          value={values.categories}
+          error={errors.categories}
+          onChange={chosen => form.setValue('categories', chosen)}
         />
       </FieldAnchor>
-      <Categories {...props} />
-      <PricingNotes {...props} />
-    </>
-  );
-}
+    );
+  },
+);
 
-function Categories({ form, values, errorAt }: FieldProps) {
-  const { t } = useTranslation();
-  const { title, pricingNotes, categories } = values;
-  const suggested = difference(
-    suggestCategories(`${title} ${pricingNotes}`),
-    categories,
-  );
-
-  return (
-    <FieldAnchor name="categories" style={styles.field}>
-      <CategoryChips
-        label={t('posting.what.categories')}
-        value={categories}
-        error={errorAt('categories')}
-        onChange={chosen => form.setValue('categories', chosen)}
-      />
-      {suggested.length > 0 && (
-        <ChipGroup>
-          <AppText variant="hintStrong" tone="brandText" style={styles.lead}>
-            {t('posting.what.suggested')}
-          </AppText>
-          {suggested.map(category => {
-            const name = t(`common.categories.${category}`);
-            return (
-              <Chip
-                key={category}
-                icon={Add}
-                iconTone="brandIcon"
-                label={name}
-                spokenLabel={t('posting.what.addSuggested', { name })}
-                onPress={() =>
-                  form.setValue('categories', [...categories, category])
-                }
-              />
-            );
-          })}
-        </ChipGroup>
-      )}
-    </FieldAnchor>
-  );
-}
-
-function PricingNotes({ form, values, errorAt }: FieldProps) {
-  const { t } = useTranslation();
-  const notes = values.pricingNotes;
-  const unused = pricingPhrases().filter(
-    phrase => !notes.toLowerCase().includes(phrase.toLowerCase()),
-  );
-  const append = (phrase: string) =>
-    form.setValue('pricingNotes', `${notes.trimEnd()}\n${phrase}`.trimStart());
-
-  return (
-    <FieldAnchor name="pricingNotes" style={styles.field}>
-      <FormTextField
-        multiline
-        control={form.control}
-        name="pricingNotes"
-        label={t('posting.what.notes')}
-        placeholder={t('posting.what.notesExample')}
-        maxCharacters={TEXT_LENGTH.pricingNotes.max}
-        error={errorAt('pricingNotes')}
-      />
+export const SuggestedCategories = formPart(
+  ['title', 'pricingNotes', 'categories'],
+  function Suggestions({ form, values }) {
+    const { t } = useTranslation();
+    const { title, pricingNotes, categories } = values;
+    const suggested = difference(
+      suggestCategories(`${title} ${pricingNotes}`),
+      categories,
+    );
+    if (suggested.length === 0) {
+      return null;
+    }
+    return (
       <ChipGroup>
-        {unused.map(phrase => (
-          <Chip
-            key={phrase}
-            icon={Add}
-            label={phrase}
-            onPress={() => append(phrase)}
-          />
-        ))}
+        <AppText variant="hintStrong" tone="brandText" style={styles.lead}>
+          {t('posting.what.suggested')}
+        </AppText>
+        {suggested.map(category => {
+          const name = t(`common.categories.${category}`);
+          return (
+            <Chip
+              key={category}
+              icon={Add}
+              iconTone="brandIcon"
+              label={name}
+              spokenLabel={t('posting.what.addSuggested', { name })}
+              onPress={() =>
+                form.setValue('categories', [...categories, category])
+              }
+            />
+          );
+        })}
       </ChipGroup>
-    </FieldAnchor>
-  );
-}
+    );
+  },
+);
+
+export const PricingNotesField = formPart(
+  ['pricingNotes'],
+  function PricingNotes({ form, values, errors }) {
+    const { t } = useTranslation();
+    const notes = values.pricingNotes;
+    const unused = pricingPhrases().filter(
+      phrase => !notes.toLowerCase().includes(phrase.toLowerCase()),
+    );
+    const append = (phrase: string) =>
+      form.setValue(
+        'pricingNotes',
+        `${notes.trimEnd()}\n${phrase}`.trimStart(),
+      );
+
+    return (
+      <FieldAnchor name="pricingNotes" style={styles.notes}>
+        <FormTextField
+          multiline
+          control={form.control}
+          name="pricingNotes"
+          label={t('posting.what.notes')}
+          placeholder={t('posting.what.notesExample')}
+          maxCharacters={TEXT_LENGTH.pricingNotes.max}
+          error={errors.pricingNotes}
+        />
+        <ChipGroup>
+          {unused.map(phrase => (
+            <Chip
+              key={phrase}
+              icon={Add}
+              label={phrase}
+              onPress={() => append(phrase)}
+            />
+          ))}
+        </ChipGroup>
+      </FieldAnchor>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
+  notes: { gap: 4 },
   lead: { alignSelf: 'center' },
 });

@@ -1,5 +1,6 @@
 import Locate from '@material-design-icons/svg/filled/my_location.svg';
-import { useState } from 'react';
+import { memo, useState } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -16,25 +17,25 @@ import { PinPicker } from '../../components/map/PinPicker';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
 import { showToast } from '../../libs/feedback/toast';
 import { explainDenial } from '../../libs/posting/explain-denial';
+import type { SaleValues } from '../../libs/posting/sale-values';
 import type { AddressLookup } from '../../libs/posting/useAddressLookup';
 import { locate } from '../../services/location.service';
-import type { FieldProps } from './field-props';
 import { useHasStreets } from './useHasStreets';
 
-export function PinField({
+interface Props extends AddressLookup {
+  form: UseFormReturn<SaleValues>;
+}
+
+export const PinField = memo(function PinOnMap({
   form,
-  values,
-  lookup,
-}: FieldProps & { lookup: AddressLookup }) {
+  status,
+  isPinOutdated,
+  retry,
+}: Props) {
   const { t } = useTranslation();
   const hasStreets = useHasStreets();
   const [isLocating, setIsLocating] = useState(false);
-  const { status } = lookup;
-  const { pin } = values;
-  const isOutdated =
-    pin?.placedBy === 'geocoder' &&
-    !marksAddress(pin, values) &&
-    status !== 'searching';
+  const pin = useWatch({ control: form.control, name: 'pin' });
 
   function confirm({ lat, lng }: Point, placedBy: Pin['placedBy']) {
     const latest = form.getValues();
@@ -68,7 +69,7 @@ export function PinField({
 
   return (
     <FieldAnchor name="pin" style={styles.field}>
-      {pin && !isOutdated && (
+      {pin && !isPinOutdated && (
         <PinPicker point={pin} onChange={point => confirm(point, 'hand')} />
       )}
       {pin && status === 'settled' && (
@@ -93,7 +94,7 @@ export function PinField({
         <Banner
           kind="error"
           message={t('posting.where.lookupFailed')}
-          action={{ label: t('common.retry'), onPress: lookup.retry }}
+          action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
       <Button
@@ -106,7 +107,7 @@ export function PinField({
       />
     </FieldAnchor>
   );
-}
+});
 
 function remarkOn(pin: Pin, hasStreets: boolean) {
   if (pin.isApproximate) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FormSection } from '../../components/posting/FormSection';
 import { PostForm } from '../../components/posting/PostForm';
 import { useNow } from '../../libs/clock/useNow';
@@ -14,7 +15,12 @@ import { useDraftForm } from '../../libs/posting/useDraftForm';
 import type { ShownSale } from '../../types/sale.types';
 import { AddressFields } from './AddressFields';
 import { DatesField } from './DatesField';
-import { DescriptionFields } from './DescriptionFields';
+import {
+  CategoriesField,
+  PricingNotesField,
+  SuggestedCategories,
+  TitleField,
+} from './DescriptionFields';
 import { PinField } from './PinField';
 import { PrivacyFields } from './PrivacyFields';
 import { SalePreview } from './SalePreview';
@@ -33,11 +39,10 @@ export function SaleEditor({ title, start, onPublished }: Props) {
   const { form, values, original } = draft;
   const lookup = useAddressLookup(form, values);
   const problems = findSaleProblems(values, { now, original, lookup });
-  const fields = {
-    form,
-    values,
-    errorAt: (field: string) => draft.errorAt(field, problems),
-  };
+  const errors = Object.fromEntries(
+    problems.map(({ field }) => [field, draft.errorAt(field, problems)]),
+  );
+  const fields = { form, values, errors };
 
   async function openPreview() {
     const sale = await previewOf(values, draft.photos.photos);
@@ -56,14 +61,19 @@ export function SaleEditor({ title, start, onPublished }: Props) {
       onPublished={onPublished}
     >
       <FormSection number={2} title={t('posting.what.title')}>
-        <DescriptionFields {...fields} />
+        <TitleField {...fields} />
+        <View>
+          <CategoriesField {...fields} />
+          <SuggestedCategories {...fields} />
+        </View>
+        <PricingNotesField {...fields} />
       </FormSection>
       <FormSection number={3} title={t('posting.when.title')}>
         <DatesField {...fields} />
       </FormSection>
       <FormSection number={4} title={t('posting.where.title')}>
         <AddressFields {...fields} />
-        <PinField {...fields} lookup={lookup} />
+        <PinField form={form} {...lookup} />
         <PrivacyFields {...fields} />
       </FormSection>
       {preview && (
