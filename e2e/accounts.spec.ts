@@ -121,6 +121,25 @@ testWithMail(
   },
 );
 
+test("a link opened over another account ends that account's session", async ({
+  server,
+  openApp,
+}) => {
+  const [owner, other] = [await server.register(), await server.register()];
+  const link = new URL(await issueResetLink(server.context, owner.id));
+  const page = await openApp({
+    path: link.pathname + link.search,
+    user: other,
+  });
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await button(page, 'Save password').click();
+
+  await expect(page.getByText('No sales nearby')).toBeVisible();
+  await expect
+    .poll(() => server.context.db('sessions').pluck('userId'))
+    .toEqual([owner.id]);
+});
+
 test.describe('without mail', () => {
   test.use({ serverEnv: { OPERATOR_CONTACT: 'help@example.com' } });
 

@@ -6,7 +6,12 @@ import { push } from '../../services/push.service';
 import { showToast } from '../feedback/toast';
 import { t } from '../i18n/i18n';
 import { eraseAccountFolder } from '../storage/account-folder';
-import { currentUser, endSession, updateSessionUser } from './session';
+import {
+  currentUser,
+  endSession,
+  revokeToken,
+  updateSessionUser,
+} from './session';
 
 /** Leaves the account as it was last seen if the server cannot be asked. */
 export async function refreshUser(): Promise<void> {
@@ -32,8 +37,7 @@ export async function changeProfile(changes: ProfileChanges): Promise<void> {
 }
 
 export async function signOut(userId: string): Promise<void> {
-  // Offline, the server's record lapses by itself, and its token is gone.
-  callApi(accountsApi.signOut, {}).catch(() => {});
+  revokeToken();
   await leaveNoTraceOf(userId);
 }
 

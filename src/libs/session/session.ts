@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { SignedIn } from '#domain/api/accounts';
+import { accountsApi, type SignedIn } from '#domain/api/accounts';
 import type { User } from '#domain/user';
-import { setApiToken } from '../../services/api.service';
+import { callApi, setApiToken } from '../../services/api.service';
 import { tagCrashReports } from '../../services/crash-reports.service';
 import { connectSocket } from '../../services/socket.service';
 import { clearToken, loadToken, saveToken } from '../../services/token.service';
@@ -65,7 +65,16 @@ export async function followKeptSession(): Promise<void> {
   }
 }
 
+/** Offline, the server's record lapses by itself, and its token is gone. */
+export function revokeToken(): void {
+  if (currentUser()) {
+    callApi(accountsApi.signOut, {}).catch(() => {});
+  }
+}
+
+/** A reset link can sign in over another account's session. */
 export async function beginSession(signedIn: SignedIn): Promise<void> {
+  revokeToken();
   await endSession();
   await saveToken(signedIn.token);
   switchTo(signedIn);
