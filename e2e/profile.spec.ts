@@ -1,6 +1,6 @@
 import { updateUser } from '../server/features/accounts/users.store';
 import { makePhoto, nearbySaleIds, postSale } from '../server/testing/sales';
-import { everythingStored } from './support/account';
+import { everythingStored, signInOnScreen } from './support/account';
 import { button, field } from './support/controls';
 import { goOffline } from './support/network';
 import { expect, test } from './support/test';
@@ -69,6 +69,31 @@ test('settings are saved, and one that cannot be goes back', async ({
     page.getByText('Try again when you are back online'),
   ).toBeVisible();
   await expect(messages).not.toBeChecked();
+});
+
+test('a typed postal code follows a guest into the account, and leaves with it', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.register();
+  const body = { postalCode: '21209' };
+  const { lat } = await user.call('geocode', { body });
+  const page = await openApp({ location: null });
+  const postalCode = field(page, 'Or enter a postal code');
+  await postalCode.fill(body.postalCode);
+  await button(page, 'Go').click();
+
+  await button(page, 'Profile').click();
+  await button(page, 'Sign in').click();
+  await signInOnScreen(page, user);
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText(body.postalCode)).toBeVisible();
+
+  await button(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await expect(postalCode).toBeVisible();
+  expect(await everythingStored(page)).not.toContain(String(lat));
 });
 
 test('a suspended user is told, and can still delete their account', async ({

@@ -6,3 +6,5 @@ import './items/item-posts';
 import './new-sales/opened';
 import './posting/sale-posts';
 import './saved/marks';
+import './search/filters';
+import './search/whereabouts';

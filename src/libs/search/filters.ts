@@ -33,11 +33,12 @@ export const RADIUS_STEPS_KM = [
   RADIUS_KM.max,
 ];
 
-const chosenFilters = defineStored({
+const chosenFilters = defineStored<ChosenFilters>({
   name: 'filters',
   version: 1,
-  scope: 'device',
+  scope: 'account',
   initial: UNFILTERED,
+  adopt: guests => guests,
 });
 
 function withRadius(chosen: ChosenFilters, accountRadiusKm?: number): Filters {

@@ -8,8 +8,8 @@ import { useUser } from '../session/session';
 import { useStore } from '../utils/store.utils';
 import {
   areaSearched,
-  hasLookedAround,
   lastLoadedCentre,
+  useHasLookedAround,
   whereabouts,
 } from './whereabouts';
 
@@ -42,9 +42,9 @@ export function useSearchCentre(): Point | null {
   return usePoint(centre?.lat, centre?.lng);
 }
 
-/** True at launch, while the device or the demo may yet give a location. */
+/** True while the device or the demo may yet give a location. */
 export function useIsLocating(): boolean {
   const config = useApiQuery(systemApi.getConfig, {}, { enabled: false });
-  const hasLooked = useStore(hasLookedAround);
+  const hasLooked = useHasLookedAround();
   return !hasLooked || config.isLoading;
 }

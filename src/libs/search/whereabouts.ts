@@ -1,10 +1,12 @@
+import { useSyncExternalStore } from 'react';
 import type { Place } from '#domain/api/geo';
 import { metresBetween, roundPoint, type Point } from '#domain/geo';
 import { locate } from '../../services/location.service';
 import { checkPermission } from '../../services/permissions.service';
 import type { LocationResult } from '../../types/location.types';
+import { accountFolder, watchAccountFolder } from '../storage/account-folder';
 import { defineStored } from '../storage/stored-value';
-import { createStore } from '../utils/store.utils';
+import { createStore, useStore } from '../utils/store.utils';
 import { rememberOnAccount } from './remember-on-account';
 
 /** Fixes wander. Within this, the old one stands, and so do its cached results. */
@@ -27,23 +29,30 @@ export const onboarded = defineStored({
 export const whereabouts = defineStored<Whereabouts | null>({
   name: 'whereabouts',
   version: 1,
-  scope: 'device',
+  scope: 'account',
   initial: null,
+  adopt: guests => guests,
 });
 
 /** The centre of the last search that succeeded, whose results are cached. */
 export const lastLoadedCentre = defineStored<Point | null>({
   name: 'last-loaded-centre',
   version: 1,
-  scope: 'device',
+  scope: 'account',
   initial: null,
+  adopt: guests => guests,
 });
 
 /** Set by "Search this area", until the viewer recentres. */
 export const areaSearched = createStore<Point | null>(null);
 
-/** False until the device has been asked where it is, once per launch. */
-export const hasLookedAround = createStore(false);
+const lookedAroundFor = createStore<string | null>(null);
+
+/** False until the device has been asked where it is for whoever is using it. */
+export function useHasLookedAround(): boolean {
+  const folder = useSyncExternalStore(watchAccountFolder, accountFolder);
+  return useStore(lookedAroundFor) === folder;
+}
 
 export function searchAround(point: Point): void {
   areaSearched.set(roundPoint(point, KEPT_DECIMALS));
@@ -71,7 +80,7 @@ export async function lookAround(): Promise<void> {
   if (!whereabouts.get()?.postalCode) {
     await (isAllowed ? findDevice() : whereabouts.clear());
   }
-  hasLookedAround.set(true);
+  lookedAroundFor.set(accountFolder());
 }
 
 export function settleAt({ lat, lng, postalCode }: Place): void {
