@@ -76,6 +76,18 @@ test('a timed reveal takes effect on read, and can be blurred again', async () =
   expect(await seesAddress(server.guest, sale)).toBe(false);
 });
 
+test('blurring again works however finely the reveal was timed', async () => {
+  const sale = await postSale(seller, { revealAt: '2027-05-15T11:00:00.250Z' });
+  server.clock.set('2027-05-15T08:00:00-04:00');
+
+  await changeSale(seller, sale, {
+    addressBlurred: true,
+    revealAt: sale.revealAt,
+  });
+
+  expect(await seesAddress(server.guest, sale)).toBe(false);
+});
+
 test.each([
   ['an hour before', '2027-05-15T07:00', '2027-05-22T09:00:00-04:00'],
   ['the evening before', '2027-05-14T18:00', '2027-05-21T18:00:00-04:00'],

@@ -16,6 +16,8 @@ type Address = Pick<
   'street' | 'postalCode' | 'exactLat' | 'exactLng' | 'pinApproximate'
 >;
 
+export type SalePlace = Awaited<ReturnType<typeof placeSale>>;
+
 const pinOf = (address: Address): Point => ({
   lat: address.exactLat,
   lng: address.exactLng,

@@ -10,7 +10,7 @@ import {
   type Span,
 } from '#domain/sale-dates';
 import type { SaleChanges } from '#domain/sale-input';
-import { instantOf } from '#domain/wall-clock';
+import { instantOf, wallClockAt } from '#domain/wall-clock';
 import { invalid } from '../../platform/errors';
 import type { SaleRow } from '../../platform/tables/sales';
 
@@ -29,12 +29,39 @@ interface Revision {
   now: number;
 }
 
+/** The sale in another zone, where its clocks read what they read here. */
+export function carryToZone(sale: SaleRow, timeZone: string): SaleRow {
+  if (timeZone === sale.timeZone) {
+    return sale;
+  }
+  const carry = (time: number) =>
+    instantOf(wallClockAt(time, sale.timeZone), timeZone);
+  const carrySpans = (spans: Span[]) =>
+    spans.map(({ start, end }) => ({ start: carry(start), end: carry(end) }));
+
+  const { dates, dateChange, endsAt, revealAt } = sale;
+  return {
+    ...sale,
+    timeZone,
+    dates: carrySpans(dates),
+    dateChange: dateChange && {
+      ...dateChange,
+      was: carrySpans(dateChange.was),
+    },
+    endsAt: carry(endsAt),
+    revealAt: revealAt && carry(revealAt),
+  };
+}
+
 export function scheduleSale(
-  blocks: DateBlock[],
+  blocks: DateBlock[] | undefined,
   { before, status, timeZone, now }: Revision,
 ): Pick<SaleRow, 'dates' | 'dateChange' | 'endsAt'> {
-  const spans = blocks.map(block => toSpan(block, timeZone));
-  const published = before?.status === 'active' ? before : null;
+  const spans =
+    blocks?.map(block => toSpan(block, timeZone)) ?? before?.dates ?? [];
+  // A sale carried east may have run out of hours, and then needs new ones.
+  const published =
+    before?.status === 'active' && before.endsAt > now ? before : null;
   const settled = status === 'draft' ? spans : (published?.dates ?? []);
 
   const problems = findDateProblems(spans, { now, timeZone, settled });
@@ -74,8 +101,8 @@ export function scheduleReveal(
   }
 
   // A reveal that has already happened must not undo a request to blur again.
-  const isSpent =
-    time !== null && time <= now && (!revealAt || time === before?.revealAt);
+  const hasCome = (reveal?: number | null) => (reveal ?? Infinity) <= now;
+  const isSpent = hasCome(time) && (!revealAt || hasCome(before?.revealAt));
   return {
     addressBlurred: true,
     revealAt: addressBlurred && isSpent ? null : time,

@@ -1,5 +1,6 @@
 import type { NewSale, SaleChanges } from '#domain/sale-input';
 import { DAY_MS } from '#domain/units';
+import { omit } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { inTransaction, type Context } from '../../platform/context';
 import { takeTurn } from '../../platform/database/dialect';
@@ -10,7 +11,6 @@ import { isOver } from '../../policy/address';
 import { requireAccess, type Member } from '../../policy/viewer';
 import { releasePhotos } from '../media/photo-uses';
 import { announceSale } from './sale-events';
-import { toPublicCard } from './sale.view';
 import {
   clearRevealsAfter,
   findSalesOf,
@@ -69,15 +69,14 @@ export function changeSale(
       await spendQuota(context, SALE_EDITS, seller.id);
     }
     const before = await lockOwnSale(context, seller, id);
-    const now = context.clock.now();
-    if (isOver(before, now)) {
+    if (isOver(before, context.clock.now())) {
       if (onlyWithdraws(changes)) {
         return before;
       }
       throw conflict('This sale has ended. Post it again to make changes.');
     }
     checkStatusChange(before.status, changes.status);
-    return saveSale(context, { ...asWanted(before, now), ...changes }, before);
+    return saveSale(context, { ...asWanted(before), ...changes }, before);
   });
 }
 
@@ -141,13 +140,9 @@ function checkStatusChange(from: SaleRow['status'], to = from) {
   }
 }
 
-/** Leaves out the blur and the reveal, where being asked for has a meaning. */
-function asWanted(sale: SaleRow, now: number): WantedSale {
+function asWanted(sale: SaleRow): WantedSale {
   return {
-    ...sale,
+    ...omit(sale, ['dates', 'addressBlurred', 'revealAt']),
     photos: sale.photos.map(photo => photo.url),
-    dates: toPublicCard(sale, now).dates,
-    addressBlurred: undefined,
-    revealAt: undefined,
   };
 }

@@ -10,6 +10,7 @@ import {
 } from 'vitest';
 import {
   changeSale,
+  HOME_ADDRESS,
   morningOf,
   nearbySaleIds,
   postSale,
@@ -21,6 +22,7 @@ import { startTestServer, TEST_NOW } from '../../testing/server';
 
 const SATURDAY = morningOf('2027-05-15');
 const SUNDAY = morningOf('2027-05-16');
+const CHICAGO_PIN = { exactLat: 41.9, exactLng: -87.7 };
 
 let server;
 let seller;
@@ -156,6 +158,46 @@ describe('changing', () => {
       kind: 'moved',
       was: [saturday, sunday],
     });
+  });
+
+  test('a sale moved to another zone keeps its hours and its reveal', async () => {
+    const monday = morningOf('2027-05-17');
+    const sale = await postSale(seller, {
+      dates: [SATURDAY, SUNDAY, monday],
+      revealAt: '2027-05-16T07:00',
+    });
+    await changeSale(seller, sale, { dates: [SATURDAY, SUNDAY] });
+    server.clock.set('2027-05-15T18:00:00-04:00');
+    const inChicago = ({ start, end }) => ({
+      start: `${start}:00-05:00`,
+      end: `${end}:00-05:00`,
+    });
+
+    expect(await changeSale(seller, sale, CHICAGO_PIN)).toMatchObject({
+      timeZone: 'America/Chicago',
+      dates: [SATURDAY, SUNDAY].map(inChicago),
+      dateChange: { kind: 'cancelled', was: [inChicago(monday)] },
+      revealAt: '2027-05-16T07:00:00-05:00',
+    });
+  });
+
+  test('a move to a zone where its hours are over does not end a sale', async () => {
+    const sale = await postSale(seller, { ...CHICAGO_PIN, dates: [SATURDAY] });
+    server.clock.set('2027-05-15T12:30:00-05:00');
+
+    expect((await refuseChange(seller, sale, HOME_ADDRESS)).fields).toEqual({
+      'dates.0.end': 'These hours have already passed.',
+    });
+  });
+
+  test('a change that changes nothing leaves the sale untouched', async () => {
+    const sale = await postSale(seller);
+    server.clock.advance(HOUR_MS);
+    const { title, dates, addressBlurred } = sale;
+
+    expect(
+      await changeSale(seller, sale, { title, dates, addressBlurred }),
+    ).toEqual(sale);
   });
 
   test('ended is final, and ending twice is harmless', async () => {
