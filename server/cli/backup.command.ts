@@ -1,11 +1,8 @@
 import { Command } from 'commander';
-import { existsSync } from 'node:fs';
 import { writeBackup } from '../features/backup/backup';
 import { restoreBackup } from '../features/backup/restore';
-import { sqliteFileIn } from '../platform/database/open';
 import { OperatorError } from '../platform/errors';
 import { parseSettings } from '../platform/settings';
-import { withContext } from './with-context';
 
 async function backUp(file: string) {
   const settings = parseSettings(process.env);
@@ -14,15 +11,15 @@ async function backUp(file: string) {
       'This backs up the embedded database. For DATABASE_URL, use pg_dump.',
     );
   }
-  if (!existsSync(sqliteFileIn(settings.DATA_DIR))) {
-    throw new OperatorError(
-      `There is no database in DATA_DIR ${settings.DATA_DIR}.`,
-    );
-  }
-  await withContext(context => writeBackup(context, file), settings);
+  const missingPhotos = await writeBackup(settings, file);
   console.log(
     `Wrote ${file}. It holds addresses and messages: keep it private.`,
   );
+  if (missingPhotos > 0) {
+    throw new OperatorError(
+      `It lacks ${missingPhotos} of the photos in use. Are DATA_DIR and S3_* set as for the server?`,
+    );
+  }
 }
 
 async function restore(file: string) {

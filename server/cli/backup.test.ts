@@ -1,5 +1,11 @@
 import { photoUrlAt, PHOTO_SIZES } from '#domain/photo';
-import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { openDatabase } from '../platform/database/open';
@@ -98,4 +104,40 @@ test('backup overwrites no file, and restore takes no damaged one', async () => 
   );
   writeFileSync(file, 'A shopping list');
   expect(await outputOf('restore', embedded())).toMatch(/not a database/);
+});
+
+test('backup does not migrate the database of an older release', async () => {
+  const source = embedded();
+  const file = join(temporaryFolder(), 'sales.backup');
+  const db = await openDatabase(parseSettings(source));
+  await db('migrations').where({ name: '008-safety' }).delete();
+  await db.schema.dropTable('reports').dropTable('blocks');
+
+  const { status } = await runCommand(['backup', file], source);
+  const isMigrated = await db.schema.hasTable('reports');
+  await db.destroy();
+
+  expect({ status, isMigrated }).toEqual({ status: 0, isMigrated: false });
+});
+
+test('a failing photo store is never passed over in silence', async () => {
+  const [source, target] = [embedded(), await emptyDeployment()];
+  const file = join(temporaryFolder(), 'sales.backup');
+  const server = await serveCommand(['serve'], source);
+  await postSale(await server.register());
+  await runCommand(['backup', file], source);
+
+  const obstacle = join(target.DATA_DIR, 'photos');
+  writeFileSync(obstacle, '');
+  expect((await runCommand(['restore', file], target)).output).toMatch(
+    /^Cannot store the photos, so nothing was restored: .*\n$/,
+  );
+  rmSync(obstacle);
+  expect((await runCommand(['restore', file], target)).status).toBe(0);
+
+  rmSync(join(source.DATA_DIR, 'photos'), { recursive: true });
+  expect(await runCommand(['backup', `${file}.2`], source)).toEqual({
+    status: 1,
+    output: expect.stringContaining('It lacks 1 of the photos in use'),
+  });
 });

@@ -71,3 +71,8 @@ export function codeOf(error: unknown): string | undefined {
   const hasCode = error instanceof Object && 'code' in error;
   return hasCode ? String(error.code) : undefined;
 }
+
+/** For an `OperatorError`. A failure of several addresses has only a code. */
+export function reasonOf(error: unknown): string | undefined {
+  return (error instanceof Error && error.message) || codeOf(error);
+}

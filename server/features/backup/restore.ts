@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import type { Knex } from 'knex';
 import { HISTORY_TABLE, replayHistory } from '../../platform/database/migrate';
 import { openDatabase } from '../../platform/database/open';
-import { OperatorError } from '../../platform/errors';
+import { OperatorError, reasonOf } from '../../platform/errors';
 import { openPhotoStorage } from '../../platform/photo-storage/open';
 import type { PhotoFile } from '../../platform/photo-storage/photo-storage';
 import type { Settings } from '../../platform/settings';
@@ -39,8 +39,9 @@ function openBackup(file: string): Backup {
     }
     return backup;
   } catch (error) {
-    const reason = error instanceof Error ? error.message : error;
-    throw new OperatorError(`Cannot read ${file} as a backup: ${reason}.`);
+    throw new OperatorError(
+      `Cannot read ${file} as a backup: ${reasonOf(error)}.`,
+    );
   }
 }
 
@@ -88,7 +89,13 @@ async function copyPhotos(backup: Backup, settings: Settings) {
   const files = backup.prepare<[], PhotoFile & { bytes: Buffer }>(
     `select * from ${PHOTO_FILES_TABLE}`,
   );
-  for (const { bytes, ...file } of files.iterate()) {
-    await storage.write(mediaApi.getPhoto.params.parse(file), bytes);
+  try {
+    for (const { bytes, ...file } of files.iterate()) {
+      await storage.write(mediaApi.getPhoto.params.parse(file), bytes);
+    }
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot store the photos, so nothing was restored: ${reasonOf(error)}.`,
+    );
   }
 }

@@ -1,7 +1,7 @@
 import knex, { type Knex } from 'knex';
 import { join } from 'node:path';
 import { prepareDataFolder } from '../data-folder';
-import { codeOf, OperatorError } from '../errors';
+import { OperatorError, reasonOf } from '../errors';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import { postgresConfig } from './postgres';
@@ -40,7 +40,8 @@ async function checkConnection(db: Knex, settings: Settings) {
     const where = settings.DATABASE_URL
       ? 'DATABASE_URL'
       : sqliteFileIn(settings.DATA_DIR);
-    const reason = (error instanceof Error && error.message) || codeOf(error);
-    throw new OperatorError(`Cannot open the database at ${where}: ${reason}.`);
+    throw new OperatorError(
+      `Cannot open the database at ${where}: ${reasonOf(error)}.`,
+    );
   }
 }
