@@ -48,12 +48,12 @@ export async function closeContext({ resources, bus, db }: Context) {
   await db.destroy();
 }
 
-export /**
+/**
  * Runs `work` in a transaction, or in the one that is already open. `work` must
  * use only the context that it is given, because SQLite has one connection, and
  * it runs again if PostgreSQL breaks a deadlock.
  */
-async function inTransaction<Result>(
+export async function inTransaction<Result>(
   context: Context,
   work: (context: Context) => Promise<Result>,
 ): Promise<Result> {

@@ -2,6 +2,8 @@ import type { Knex } from 'knex';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
+/** The system's own two hours would leave a silently cut connection deaf. */
+const KEEP_ALIVE_AFTER_MS = 10_000;
 
 // Times and counts are bigints, and far below what a number holds exactly.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -10,6 +12,7 @@ export function postgresConnection(connectionString: string) {
   return {
     connectionString,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   };
 }
