@@ -12,7 +12,7 @@ import { requireAccess, type Member } from '../../policy/viewer';
 import { attachPhotos, releasePhotos } from '../media/photo-uses';
 import { notifyFollowers } from '../notifications/broadcasts';
 import { findWhereabouts, placeItem } from './item-place';
-import { findItemsOf, lockItems, removeItem, storeItem } from './items.store';
+import { lockItems, removeItems, storeItem } from './items.store';
 
 const NEW_ITEMS: Quota = {
   name: 'items',
@@ -115,20 +115,14 @@ function markSold(outer: Context, seller: Member, id: string) {
 export function deleteItem(outer: Context, seller: Member, id: string) {
   return inTransaction(outer, async context => {
     await lockOwnItem(context, seller, id);
-    await erase(context, id);
+    await removeItems(context.db, { id });
+    await releasePhotos(context, holderOf(id));
   });
 }
 
-/** Part of the transaction that deletes an account. */
-export async function deleteItemsOf(context: Context, sellerId: string) {
-  for (const id of await findItemsOf(context.db, sellerId).pluck('id')) {
-    await erase(context, id);
-  }
-}
-
-async function erase(context: Context, id: string) {
-  await removeItem(context.db, id);
-  await releasePhotos(context, holderOf(id));
+/** Part of the transaction that deletes an account, and all its photos too. */
+export function deleteItemsOf({ db }: Context, sellerId: string) {
+  return removeItems(db, { sellerId });
 }
 
 async function lockOwnItem({ db }: Context, seller: Member, id: string) {

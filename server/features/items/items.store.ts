@@ -86,7 +86,13 @@ export async function storeItem(transaction: Knex, item: ItemRow) {
   }
 }
 
-export async function removeItem(db: Knex, id: string) {
-  await db('favorites').where({ targetType: 'item', targetId: id }).delete();
-  await db('items').where({ id }).delete();
+export async function removeItems(
+  db: Knex,
+  which: { id: string } | { sellerId: string },
+) {
+  await db('favorites')
+    .where({ targetType: 'item' })
+    .whereIn('targetId', db('items').where(which).select('id'))
+    .delete();
+  await db('items').where(which).delete();
 }
