@@ -15,15 +15,19 @@ export interface PhotoStanding {
   saleStatus: string | null;
 }
 
+/** Clients choose ids, so a message may have the id of someone else's post. */
+const isHolder = (db: Knex, type: 'sale' | 'item' | 'message') =>
+  db.raw(`${type}s.id = "holderId" and "holderType" = '${type}'`);
+
 export const findStandings = hotQuery<PhotoStanding>(
   'photo-standings',
   (db, slot) =>
     db('photos')
       .join('users', 'users.id', 'photos.ownerId')
       .leftJoin('photoUses', 'photoUses.photoId', 'photos.id')
-      .leftJoin('sales', 'sales.id', 'holderId')
-      .leftJoin('items', 'items.id', 'holderId')
-      .leftJoin('messages', 'messages.id', 'holderId')
+      .leftJoin('sales', isHolder(db, 'sale'))
+      .leftJoin('items', isHolder(db, 'item'))
+      .leftJoin('messages', isHolder(db, 'message'))
       .where('photos.id', slot)
       .select('wasUsed', 'holderId', {
         ownerModeration: 'users.moderation',

@@ -218,6 +218,17 @@ describe('rulings', () => {
     expect(await isServed(photoUrl)).toBe(false);
   });
 
+  test("hiding a message that has a sale's id leaves that sale's photos", async () => {
+    const buyer = await registerOnline(server);
+    const thread = await openThread(buyer, sale);
+    const fields = { id: sale.id, kind: 'text', body: 'Rude' };
+    const sent = await buyer.socket.sendMessage(thread, fields);
+
+    await rule(moderator, await report(seller, 'message', sent), 'hide');
+
+    expect(await isServed(sale.photos[0])).toBe(true);
+  });
+
   test('Suspend stops writes on an open socket and timed reveals, and can be undone', async () => {
     const thread = await openThread(reporter, sale);
     const filed = await report(reporter, 'sale', sale);
