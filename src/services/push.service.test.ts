@@ -34,7 +34,7 @@ describe('with permission', () => {
       {
         body: '2 new posts',
         ...Platform.select({
-          android: { android: { onlyAlertOnce: true } },
+          android: { android: { channelId: 'silent-activity' } },
           ios: { ios: { foregroundPresentationOptions: { sound: false } } },
         }),
       },

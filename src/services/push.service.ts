@@ -14,6 +14,21 @@ import { checkPermission, requestPermission } from './permissions.service';
 /** The library refuses a time that has passed by the moment it looks. */
 const SHORTEST_DELAY_MS = 5000;
 
+/** On Android only the channel can silence a notice that is no longer shown. */
+const CHANNELS = {
+  aloud: {
+    id: 'activity',
+    name: displayName,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  },
+  silent: {
+    id: 'silent-activity',
+    name: `${displayName} (silent)`,
+    importance: AndroidImportance.LOW,
+  },
+};
+
 const handlers = new Set<(link: string) => void>();
 let waitingLink: string | undefined;
 
@@ -52,12 +67,9 @@ notifee.onBackgroundEvent(onEvent);
 
 async function toNotification(notice: Notice): Promise<Notification> {
   const { id, title, body, link, silent = false } = notice;
-  const channelId = await notifee.createChannel({
-    id: 'activity',
-    name: displayName,
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
+  const channelId = await notifee.createChannel(
+    silent ? CHANNELS.silent : CHANNELS.aloud,
+  );
   return {
     id,
     title: asPlainText(title),
@@ -67,7 +79,6 @@ async function toNotification(notice: Notice): Promise<Notification> {
       channelId,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
-      onlyAlertOnce: silent,
     },
     ios: silent
       ? {

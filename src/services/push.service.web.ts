@@ -9,7 +9,9 @@ const shown = new Map<string, Notification>();
 const timers = new Map<string, number>();
 
 function display({ id, title, body, link, silent }: Notice) {
-  const notification = new Notification(title, { body, silent, tag: id });
+  // Without `renotify`, a thread's second message would replace its first unseen.
+  const options = { body, silent, tag: id, renotify: !silent };
+  const notification = new Notification(title, options);
   notification.onclick = () => {
     window.focus();
     notification.close();
