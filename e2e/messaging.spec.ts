@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
-import { messagesIn } from '../server/testing/chat';
-import { makePhoto, postSale } from '../server/testing/sales';
+import { messagesIn, openThread } from '../server/testing/chat';
+import { changeItem, postItem } from '../server/testing/items';
+import { makePhoto, postSale, uploadPhoto } from '../server/testing/sales';
 import { openSocket } from '../server/testing/socket';
 import { TOWN_HOUSES } from '../server/testing/town';
 import { startConversation, write } from './support/chat';
@@ -41,7 +42,7 @@ test('Acceptance check 8: sharing the exact address shows the street and enables
   server,
   openApp,
 }) => {
-  const { seller, buyer, sale, path } = await startConversation(server);
+  const { seller, buyer, sale, thread, path } = await startConversation(server);
   const a = await openApp({ user: seller, path });
   const b = await openApp({ user: buyer, path: `/sale/${sale.id}` });
 
@@ -52,11 +53,15 @@ test('Acceptance check 8: sharing the exact address shows the street and enables
   await expect(b.getByRole('button', { name: 'Directions' })).toBeDisabled();
   await expect(b.getByText(sale.street)).toBeHidden();
 
-  await button(a, 'Share exact address').click();
+  await button(a, 'Share exact address').dblclick();
 
   await expect(b.getByText(sale.street)).toBeVisible();
   await expect(button(b, 'Directions')).toBeEnabled();
   await expect(a.getByText(sale.street)).toBeVisible();
+  expect(await messagesIn(buyer, thread)).toMatchObject([
+    { kind: 'address' },
+    { kind: 'text' },
+  ]);
 });
 
 test('Acceptance check 11: a message sent offline is pending, then delivered on reconnecting', async ({
@@ -108,6 +113,26 @@ test('a photo is sent, and opens full screen', async ({ server, openApp }) => {
   expect(await messagesIn(seller, thread)).toMatchObject([{ kind: 'photo' }]);
 });
 
+test('a thread closes on a buyer who writes just after the item has sold', async ({
+  server,
+  openApp,
+}) => {
+  const seller = await server.register('Sample seller');
+  const buyer = await server.register('Sample buyer');
+  const item = await postItem(seller);
+  const thread = await openThread(buyer, item);
+  const page = await openApp({ user: buyer, path: `/thread/${thread.id}` });
+  await write(page, 'Still there?');
+  await expect(button(page, 'You: Still there?')).toBeVisible();
+
+  await changeItem(seller, item, { status: 'sold' });
+  await write(page, 'I will take it');
+
+  await expect(page.getByText('this conversation is closed')).toBeVisible();
+  await expect(page.getByText('I will take it')).toBeVisible();
+  await expect(field(page, 'Message')).toBeHidden();
+});
+
 test("a long thread pages back, and outlives the other person's account", async ({
   server,
   openApp,
@@ -117,6 +142,8 @@ test("a long thread pages back, and outlives the other person's account", async 
   for (const number of range(1, 61)) {
     await socket.sendMessage(thread, `Box ${number}`);
   }
+  const photoUrl = await uploadPhoto(seller);
+  await socket.sendMessage(thread, { kind: 'photo', photoUrl });
   await seller.call('deleteMe');
 
   const page = await openApp({ user: buyer, path });
@@ -125,6 +152,7 @@ test("a long thread pages back, and outlives the other person's account", async 
     page.getByRole('heading', { name: 'Deleted user' }),
   ).toBeVisible();
   await expect(button(page, 'Deleted user: Box 60')).toBeInViewport();
+  await expect(page.getByText('This photo was deleted')).toBeVisible();
   await expect(field(page, 'Message')).toBeHidden();
   await expect(async () => {
     await page

@@ -8,7 +8,7 @@ import { createStore } from '../utils/store.utils';
 /** The thread that the user is looking at, whose news needs no alert. */
 export const threadInView = createStore<string | null>(null);
 
-export const otherNameIn = ({ other }: Thread) =>
+export const otherNameIn = ({ other }: Pick<Thread, 'other'>) =>
   other?.displayName ?? t('chat.deletedUser');
 
 /** Lets a thread that was opened before be opened again offline. */

@@ -81,7 +81,7 @@ test('a refused write keeps its content, holds up no other, and can be retried',
   expect(writes.get()).toMatchObject([
     { payload: 'first', failure: { code: 'blocked' } },
   ]);
-  await writes.retry('its-id');
+  await writes.enqueue('first', 'its-id');
   await settle();
   expect(writes.get()).toEqual([]);
 });

@@ -53,7 +53,10 @@ export function defineWrite<Payload>(definition: Definition<Payload>) {
     await Promise.all(replaced.map(write => list.remove(write.id)));
   }
 
-  /** Resolves once the write is stored, and rejects if it cannot be. */
+  /**
+   * Resolves once the write is stored, and rejects if it cannot be. The id of
+   * a failed write puts it at the back, for another 24 hours.
+   */
   async function enqueue(payload: Payload, id: string = uuid()) {
     await store(payload, id);
     void courier.dispatch();
@@ -69,14 +72,6 @@ export function defineWrite<Payload>(definition: Definition<Payload>) {
       return 'failed';
     }
     return list.find(id) || accountFolder() !== folder ? 'waiting' : 'sent';
-  }
-
-  /** Puts a failed write at the back, for another 24 hours. */
-  async function retry(id: string) {
-    const write = list.find(id);
-    if (write?.failure) {
-      await enqueue(write.payload, id);
-    }
   }
 
   function pendingFor(subject: string): Payload | undefined {
@@ -98,7 +93,6 @@ export function defineWrite<Payload>(definition: Definition<Payload>) {
   return {
     enqueue,
     submit,
-    retry,
     pendingFor,
     discard: list.remove,
     get: list.get,

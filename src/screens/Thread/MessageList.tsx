@@ -1,23 +1,18 @@
 import Wave from '@material-design-icons/svg/outlined/waving_hand.svg';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
-import { messagingApi } from '#domain/api/messaging';
 import type { Message } from '#domain/message';
 import type { Thread } from '#domain/thread';
 import { MINUTE_MS } from '#domain/units';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { QueryView } from '../../components/QueryView';
-import { messagesOf, outgoingMessages } from '../../libs/chat/messages';
-import { otherNameIn } from '../../libs/chat/threads';
-import { usePagedQuery } from '../../libs/queries/api-queries';
 import { useUser } from '../../libs/session/session';
 import { SPACE } from '../../libs/theme/measures';
-import { useStore } from '../../libs/utils/store.utils';
 import { SentMessage } from './SentMessage';
 import { UnsentMessage } from './UnsentMessage';
 import { useMarkRead } from './useMarkRead';
+import type { Messages } from './useMessages';
 
 /** Messages closer together than this share one time. */
 const PAUSE_MS = 15 * MINUTE_MS;
@@ -26,21 +21,15 @@ const followsPause = (message: Message, previous?: Message) =>
   !previous ||
   Date.parse(message.createdAt) - Date.parse(previous.createdAt) > PAUSE_MS;
 
-export function MessageList({ thread }: { thread: Thread }) {
+interface Props {
+  thread: Thread;
+  messages: Messages;
+}
+
+export function MessageList({ thread, messages }: Props) {
   const { t } = useTranslation();
   const userId = useUser()?.id;
-  const query = usePagedQuery(
-    messagingApi.listMessages,
-    messagesOf(thread.id),
-    {
-      subscribed: useIsFocused(),
-    },
-  );
-  const sent = query.data ?? [];
-  const unsent = useStore(outgoingMessages)
-    .filter(write => write.payload.threadId === thread.id)
-    .filter(write => !sent.some(message => message.id === write.id))
-    .reverse();
+  const { query, sent, unsent } = messages;
   useMarkRead(thread.id, sent.find(({ senderId }) => senderId !== userId)?.id);
 
   if (sent.length + unsent.length === 0) {
@@ -69,7 +58,7 @@ export function MessageList({ thread }: { thread: Thread }) {
         ) : (
           <SentMessage
             message={item}
-            otherName={otherNameIn(thread)}
+            other={thread.other}
             isOwn={item.senderId === userId}
             showsTime={followsPause(item, sent[index - unsent.length + 1])}
           />

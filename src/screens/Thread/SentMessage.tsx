@@ -3,10 +3,12 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '#domain/message';
+import type { Thread } from '#domain/thread';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { OpenablePhoto } from '../../components/photos/OpenablePhoto';
 import { Tappable } from '../../components/Tappable';
+import { otherNameIn } from '../../libs/chat/threads';
 import { AddressCard } from './AddressCard';
 import { useBubbleStyles } from './bubble-styles';
 import { MessageMenu } from './MessageMenu';
@@ -14,8 +16,15 @@ import { SentTime } from './SentTime';
 
 interface ContentProps {
   message: Message;
-  otherName: string;
+  other: Thread['other'];
   isOwn: boolean;
+}
+
+function whyWithheld({ message, other, isOwn }: ContentProps) {
+  if (message.hidden) {
+    return 'hidden';
+  }
+  return message.photoUrl && !isOwn && !other ? 'photoDeleted' : null;
 }
 
 export const SentMessage = memo(function SentMessageRow({
@@ -25,14 +34,15 @@ export const SentMessage = memo(function SentMessageRow({
   const { t } = useTranslation();
   const bubbles = useBubbleStyles();
   const { message, isOwn } = content;
+  const withheld = whyWithheld(content);
   return (
     <View>
       {showsTime && <SentTime timestamp={message.createdAt} />}
       <View style={isOwn ? bubbles.ownSide : bubbles.otherSide}>
-        {message.hidden ? (
+        {withheld ? (
           <View style={bubbles.bubble}>
             <AppText variant="hint" tone="soft">
-              {t('chat.message.hidden')}
+              {t(`chat.message.${withheld}`)}
             </AppText>
           </View>
         ) : (
@@ -43,13 +53,13 @@ export const SentMessage = memo(function SentMessageRow({
   );
 });
 
-function Content({ message, otherName, isOwn }: ContentProps) {
+function Content({ message, other, isOwn }: ContentProps) {
   const { t } = useTranslation();
   const bubbles = useBubbleStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = () => setIsMenuOpen(true);
   const { body: text, photoUrl } = message;
-  const name = isOwn ? t('chat.message.you') : otherName;
+  const name = isOwn ? t('chat.message.you') : otherNameIn({ other });
 
   return (
     <>

@@ -12,9 +12,19 @@ import { Tappable } from '../../components/Tappable';
 import { queueMessage } from '../../libs/chat/messages';
 import { RADIUS, SPACE } from '../../libs/theme/measures';
 import { themedStyles } from '../../libs/theme/theme';
+import type { Messages } from './useMessages';
+
+interface Props {
+  thread: Thread;
+  messages: Messages;
+}
+
+const hasJustShared = ({ sent, unsent }: Messages) =>
+  sent[0]?.address !== undefined ||
+  unsent.some(write => write.payload.kind === 'address');
 
 /** Sharing cannot be undone, so its button is here, away from typing thumbs. */
-export function SubjectBar({ thread }: { thread: Thread }) {
+export function SubjectBar({ thread, messages }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const linkTo = useLinkTo();
@@ -50,6 +60,7 @@ export function SubjectBar({ thread }: { thread: Thread }) {
           variant="outline"
           icon={Pin}
           label={t('chat.address.share')}
+          disabled={hasJustShared(messages)}
           onPress={() => queueMessage({ threadId, kind: 'address' })}
         />
       )}

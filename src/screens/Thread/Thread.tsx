@@ -10,7 +10,8 @@ import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { otherNameIn } from '../../libs/chat/threads';
-import { useApiQuery } from '../../libs/queries/api-queries';
+import { useFrame } from '../../libs/hooks/useFrame';
+import { refreshCalls, useApiQuery } from '../../libs/queries/api-queries';
 import { findCached } from '../../libs/queries/cached-records';
 import { useUser } from '../../libs/session/session';
 import type { StackProps } from '../../types/navigation.types';
@@ -18,6 +19,7 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { SubjectBar } from './SubjectBar';
 import { ThreadMenu } from './ThreadMenu';
+import { useMessages } from './useMessages';
 
 export function ThreadScreen({ route }: StackProps<'Thread'>) {
   const { t } = useTranslation();
@@ -31,6 +33,9 @@ export function ThreadScreen({ route }: StackProps<'Thread'>) {
       placeholderData: () => findCached(threadSchema, id),
     },
   );
+  // A refused message may mean that the item has sold or the account has gone.
+  useFrame('error', () => refreshCalls(messagingApi.getThread));
+
   const header = (
     <Header
       title={query.data ? otherNameIn(query.data) : t('chat.thread.title')}
@@ -55,11 +60,12 @@ export function ThreadScreen({ route }: StackProps<'Thread'>) {
 
 function Conversation({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
+  const messages = useMessages(thread.id);
   const canWrite = useUser()?.status === 'active' && !thread.closed;
   return (
     <>
-      <SubjectBar thread={thread} />
-      <MessageList thread={thread} />
+      <SubjectBar thread={thread} messages={messages} />
+      <MessageList thread={thread} messages={messages} />
       {canWrite && <Composer threadId={thread.id} />}
       {thread.closed && (
         <Footer>

@@ -6,7 +6,7 @@ import { FieldNote } from '../../components/FieldNote';
 import { DraftPhotoImage } from '../../components/posting/DraftPhotoImage';
 import {
   discardMessage,
-  outgoingMessages,
+  retryMessage,
   type OutgoingMessage,
 } from '../../libs/chat/messages';
 import type { QueuedWrite } from '../../libs/outbox/outbox';
@@ -57,7 +57,7 @@ function Progress({ write }: Props) {
         <Button
           variant="link"
           label={t('chat.message.retry')}
-          onPress={() => outgoingMessages.retry(write.id)}
+          onPress={() => retryMessage(write)}
         />
       </View>
     </View>

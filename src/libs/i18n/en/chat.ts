@@ -54,6 +54,7 @@ export const chat = {
     report: 'Report message',
     openPhoto: 'Open photo',
     hidden: 'This message was hidden after it was reported.',
+    photoDeleted: 'This photo was deleted with its sender’s account.',
     masked: 'Contact details were masked. For your safety, keep talking here.',
     pending: 'Pending',
     retry: 'Retry',
@@ -84,7 +85,7 @@ export const chat = {
       sale_day_cancelled: '{{name}} cancelled a day of a sale',
       sale_ended: '{{name}} ended a sale early',
       address_revealed: '{{name}} revealed the address of a sale',
-      content_hidden: 'Something of yours was reported and is hidden',
+      content_hidden: 'Something of yours was hidden after a report',
     },
   },
 } as const;
