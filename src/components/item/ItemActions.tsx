@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { ItemCard } from '#domain/item';
 import { askToConfirm } from '../../libs/feedback/confirm';
 import { showToast } from '../../libs/feedback/toast';
@@ -15,6 +14,7 @@ import { useUser } from '../../libs/session/session';
 import { describeError } from '../../libs/utils/error.utils';
 import { ActionMenu } from '../ActionMenu';
 import { Button } from '../Button';
+import { MenuShortcut, OwnerBar, Shortcut } from '../detail/OwnerBar';
 import type { IconSource } from '../Icon';
 import { IconButton, type IconButtonProps } from '../IconButton';
 
@@ -66,20 +66,23 @@ function useItemActions({ item, onDeleted }: Props) {
   };
 }
 
-/** The seller's row of buttons under their item. */
+/** The seller's bar under their item. */
 export function ItemActions(props: Props) {
+  const { t } = useTranslation();
   const { edit, markSold, remove } = useItemActions(props);
   if (!markSold) {
     return <Button {...remove} variant="danger" />;
   }
   return (
-    <View style={styles.row}>
-      {edit && (
-        <Button variant="outline" label={edit.label} onPress={edit.onPress} />
-      )}
-      <Button {...markSold} style={styles.main} />
-      <ItemActionsButton {...props} />
-    </View>
+    <OwnerBar main={markSold}>
+      {edit && <Shortcut {...edit} />}
+      <MenuShortcut
+        icon={More}
+        label={t('posting.own.more')}
+        title={props.item.title}
+        actions={[remove]}
+      />
+    </OwnerBar>
   );
 }
 
@@ -109,8 +112,3 @@ export function ItemActionsButton({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  main: { flex: 1 },
-});

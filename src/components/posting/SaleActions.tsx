@@ -1,17 +1,9 @@
 import More from '@material-design-icons/svg/filled/more_horiz.svg';
 import Rain from '@material-design-icons/svg/outlined/thunderstorm.svg';
 import { compact } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { SaleCard } from '#domain/sale';
-import { COMPACT_FONT_SCALE } from '../../libs/theme/measures';
-import type { Action } from '../../types/action.types';
-import { ActionMenu, type MenuAction } from '../ActionMenu';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Icon, type IconSource } from '../Icon';
-import { Tappable } from '../Tappable';
+import { MenuShortcut, OwnerBar, Shortcut } from '../detail/OwnerBar';
 import { useSaleActions } from './useSaleActions';
 
 interface Props {
@@ -30,13 +22,7 @@ export function SaleActions({ sale, onDeleted }: Props) {
   );
 
   return (
-    <View style={styles.bar}>
-      <Button
-        label={main.label}
-        busy={isBusy}
-        onPress={main.onPress}
-        style={styles.main}
-      />
+    <OwnerBar main={main} busy={isBusy}>
       {edit && edit !== main && <Shortcut {...edit} />}
       <MenuShortcut
         icon={Rain}
@@ -49,52 +35,6 @@ export function SaleActions({ sale, onDeleted }: Props) {
         title={sale.title}
         actions={others}
       />
-    </View>
+    </OwnerBar>
   );
 }
-
-function Shortcut({ icon, label, onPress }: Action & { icon: IconSource }) {
-  return (
-    <Tappable onPress={() => onPress()} style={styles.shortcut}>
-      <Icon source={icon} />
-      <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {label}
-      </AppText>
-    </Tappable>
-  );
-}
-
-interface MenuShortcutProps {
-  icon: IconSource;
-  label: string;
-  title?: string;
-  actions: MenuAction[];
-}
-
-function MenuShortcut({
-  icon,
-  label,
-  title = label,
-  actions,
-}: MenuShortcutProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      {actions.length > 0 && (
-        <Shortcut icon={icon} label={label} onPress={() => setIsOpen(true)} />
-      )}
-      <ActionMenu
-        visible={isOpen}
-        title={title}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  main: { flex: 1, marginRight: 4, paddingHorizontal: 12 },
-  shortcut: { alignItems: 'center', justifyContent: 'center', gap: 2 },
-});
