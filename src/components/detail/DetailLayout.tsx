@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../libs/hooks/useIsWide';
 import {
   COLUMN_WIDTH,
   HEADER_HEIGHT,
@@ -15,7 +16,7 @@ import { PhotoViewer } from '../photos/PhotoViewer';
 import { Screen } from '../Screen';
 import { DetailBar, type DetailBarProps } from './DetailBar';
 
-const PHOTO_SHARE_OF_HEIGHT = 0.4;
+const PHOTO_SHARE_OF_HEIGHT = { narrow: 0.4, wide: 0.5 };
 
 interface Props extends DetailBarProps {
   photos: readonly ShownPhoto[];
@@ -35,6 +36,7 @@ export function DetailLayout({
 }: Props) {
   const styles = useStyles();
   const screen = useWindowDimensions();
+  const photoShare = PHOTO_SHARE_OF_HEIGHT[useIsWide() ? 'wide' : 'narrow'];
   const { top } = useSafeAreaInsets();
   const [isOverPhoto, setIsOverPhoto] = useState(true);
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -44,7 +46,7 @@ export function DetailLayout({
   const page = chosenPage < photoCount ? chosenPage : 0;
   const frame = {
     width: Math.min(screen.width, COLUMN_WIDTH),
-    height: Math.round(screen.height * PHOTO_SHARE_OF_HEIGHT),
+    height: Math.round(screen.height * photoShare),
   };
   const panelMeetsBar = frame.height - RADIUS.sheet - HEADER_HEIGHT - top;
 

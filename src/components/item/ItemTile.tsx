@@ -78,7 +78,13 @@ export function ItemTile({
               {facts}
             </AppText>
           )}
-          <AppText variant="calloutStrong" tone={status ? 'soft' : 'brandText'}>
+          <AppText
+            variant="calloutStrong"
+            tone={status ? 'soft' : 'brandText'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.price}
+          >
             {price}
           </AppText>
         </View>
@@ -95,7 +101,8 @@ const useStyles = themedStyles(palette => ({
   photo: { height: 190 },
   compactPhoto: { height: 108 },
   faded: { opacity: 0.45 },
-  words: { gap: 2, padding: 10 },
+  words: { flexGrow: 1, gap: 2, padding: 10 },
+  price: { marginTop: 'auto' },
   corner: { position: 'absolute', top: 4, right: 4 },
   badge: {
     position: 'absolute',

@@ -13,6 +13,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Leaves a section's heading in view above its first field. */
 const HEADROOM = 40;
@@ -30,6 +31,7 @@ export function useAnchors() {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef('');
+  const animated = !useReducedMotion();
 
   const [anchors] = useState((): Anchors => {
     const views = new Map<string, View | null>();
@@ -39,7 +41,10 @@ export function useAnchors() {
         views
           .get(name)
           ?.measureLayout(content.current, (_left, top) =>
-            scroll.current?.scrollTo({ y: Math.max(0, top - HEADROOM) }),
+            scroll.current?.scrollTo({
+              y: Math.max(0, top - HEADROOM),
+              animated,
+            }),
           );
       }
     }

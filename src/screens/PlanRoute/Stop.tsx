@@ -46,7 +46,7 @@ function NextStopActions({ sale, leg }: RouteStop) {
   return (
     <View style={styles.actions}>
       {sale.addressBlurred ? (
-        <AppText variant="hint" tone="soft" style={styles.main}>
+        <AppText variant="hint" tone="soft" style={styles.note}>
           {t('market.route.blurred')}
         </AppText>
       ) : (
@@ -66,6 +66,12 @@ function NextStopActions({ sale, leg }: RouteStop) {
 
 const styles = StyleSheet.create({
   stop: { gap: 8 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  main: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+  note: { flexGrow: 1, flexBasis: 120 },
+  main: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import Place from '@material-design-icons/svg/outlined/place.svg';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
@@ -12,10 +12,15 @@ export const AddressFields = formPart(
   function Address({ form, values, errors }) {
     const { t } = useTranslation();
     const suggestions = useStreetSuggestions(values);
+    // With larger text, the street moves to a line of its own.
+    const { fontScale } = useWindowDimensions();
     return (
       <View>
         <View style={styles.row}>
-          <FieldAnchor name="postalCode" style={styles.postalCode}>
+          <FieldAnchor
+            name="postalCode"
+            style={[styles.postalCode, { flexBasis: 100 * fontScale }]}
+          >
             <FormTextField
               control={form.control}
               name="postalCode"
@@ -30,7 +35,10 @@ export const AddressFields = formPart(
               onSubmitEditing={() => form.setFocus('street')}
             />
           </FieldAnchor>
-          <FieldAnchor name="street" style={styles.street}>
+          <FieldAnchor
+            name="street"
+            style={[styles.street, { flexBasis: 160 * fontScale }]}
+          >
             <FormTextField
               control={form.control}
               name="street"
@@ -59,7 +67,7 @@ export const AddressFields = formPart(
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  postalCode: { flex: 1, minWidth: 100 },
-  street: { flex: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  postalCode: { flexGrow: 1 },
+  street: { flexGrow: 4 },
 });

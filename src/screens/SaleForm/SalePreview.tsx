@@ -25,7 +25,7 @@ export function SalePreview({ sale, onClose }: Props) {
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="slide"
+      animationType="fade"
       aria-label={t('posting.preview.open')}
       onRequestClose={onClose}
     >
