@@ -136,7 +136,7 @@ test('after 24 hours a queued sale becomes a draft, which can be discarded', asy
   await queueOffline(page, { preset: 'Sat and Sun' });
   await moveTime(OUTBOX_LIFETIME_MS);
   await expect(
-    page.getByText('could not be sent within 24 hours'),
+    page.getByText('couldn’t be sent within 24 hours'),
   ).toBeVisible();
 
   await goOnline(page);

@@ -58,7 +58,7 @@ test('photos are picked, dropped and pasted, refused alone, and reordered', asyn
   const notes = { ...first, name: 'notes.jpg', buffer: Buffer.from('A lamp') };
   await addPhotos(page, [first, huge, notes, second]);
   await expect(page.getByRole('alert')).toHaveText(
-    'huge.jpg is larger than 8 MB. notes.jpg could not be read as a photo.',
+    'huge.jpg is larger than 8 MB. notes.jpg couldn’t be read as a photo.',
   );
 
   for (const [type, width] of Object.entries({ drop: 103, paste: 104 })) {

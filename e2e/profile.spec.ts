@@ -66,7 +66,7 @@ test('settings are saved, and one that cannot be goes back', async ({
   await goOffline(page);
   await messages.click();
   await expect(
-    page.getByText('Try again when you are back online'),
+    page.getByText('Try again when you’re back online'),
   ).toBeVisible();
   await expect(messages).not.toBeChecked();
 });

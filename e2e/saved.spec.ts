@@ -131,7 +131,9 @@ test('a guest signs in to follow a seller, and unfollows from Saved', async ({
   await openTab(page, 'Following');
   await expect(page.getByText('Sample seller')).toBeVisible();
   await button(page, 'Following').click();
-  await expect(page.getByText('You follow no sellers yet')).toBeVisible();
+  await expect(
+    page.getByText('You don’t follow any sellers yet'),
+  ).toBeVisible();
   await expect.poll(followed).toEqual([]);
 });
 

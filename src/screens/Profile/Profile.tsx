@@ -1,6 +1,6 @@
 import Block from '@material-design-icons/svg/outlined/block.svg';
 import Gavel from '@material-design-icons/svg/outlined/gavel.svg';
-import Storefront from '@material-design-icons/svg/outlined/storefront.svg';
+import Posts from '@material-design-icons/svg/outlined/inventory_2.svg';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,8 +59,8 @@ function OwnProfile({ user }: { user: User }) {
       <Identity user={user} />
       <Section>
         <ListRow
-          icon={Storefront}
-          title={t('account.profile.myPosts')}
+          icon={Posts}
+          title={t('posting.tab.myPosts')}
           onPress={() => navigation.navigate('MyPosts')}
         />
         <HomeAreaRow user={user} />

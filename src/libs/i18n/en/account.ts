@@ -1,7 +1,7 @@
 export const account = {
   errors: {
-    offline: 'No connection. Try again when you are back online.',
-    expired: 'This could not be sent within 24 hours.',
+    offline: 'No connection. Try again when you’re back online.',
+    expired: 'This couldn’t be sent within 24 hours.',
     unexpected: 'Something went wrong. Please try again.',
   },
   suspended:
@@ -54,7 +54,6 @@ export const account = {
   },
   profile: {
     guestTitle: 'You’re browsing as a guest',
-    myPosts: 'My sales and items',
     blocked: 'Blocked users',
     moderation: 'Moderation queue',
     account: 'Account',

@@ -7,7 +7,7 @@ export const posting = {
   changesSaved: 'Your changes are saved.',
   storageFull:
     'This device has no room to store the post. Free some space and try again.',
-  expired: 'This could not be sent within 24 hours. Check it and try again.',
+  expired: 'This couldn’t be sent within 24 hours. Check it and try again.',
   publish: { now: 'Publish', later: 'Post when connected' },
   save: { now: 'Save changes', later: 'Save when connected' },
   sale: {
@@ -16,13 +16,13 @@ export const posting = {
     newTitle: 'New yard sale',
     editTitle: 'Edit sale',
     published: 'Your sale is on the map.',
-    returned: 'Your sale was not sent. It is kept as a draft in Post.',
+    returned: 'Your sale wasn’t sent. It is kept as a draft in Post.',
   },
   item: {
     name: 'Item',
     pitch: 'List one thing with a price and pickup details.',
     published: 'Your item is listed.',
-    returned: 'Your item was not sent. It is kept as a draft in Post.',
+    returned: 'Your item wasn’t sent. It is kept as a draft in Post.',
   },
   tab: {
     question: 'What are you selling?',
@@ -45,14 +45,14 @@ export const posting = {
     hint: 'It is saved on this device, and goes out by itself when the app is open and connected within 24 hours.',
   },
   signedOut: {
-    title: 'You have been signed out',
-    hint: 'Your draft is safe. Sign in again to carry on with it.',
+    title: 'You’ve been signed out',
+    hint: 'Your draft is safe. Sign in again to finish it.',
   },
   picker: {
     'no-camera': 'This device has no camera that the app can use.',
-    failed: 'Those photos could not be opened. Try again.',
+    failed: 'Those photos couldn’t be opened. Try again.',
     tooLarge: '{{name}} is larger than {{megabytes}} MB.',
-    unreadable: '{{name}} could not be read as a photo.',
+    unreadable: '{{name}} couldn’t be read as a photo.',
     noRoom_one: 'There was no room for the last photo.',
     noRoom_other: 'There was no room for the last {{count}} photos.',
   },
@@ -111,7 +111,7 @@ export const posting = {
     notes: 'Pricing notes',
     notesExample: 'Optional. Most things $1–$20.',
     givesAddress:
-      'This gives away the address that you are blurring. Take it out, or turn the blur off.',
+      'This gives away the address that you’re blurring. Take it out, or turn the blur off.',
   },
   when: {
     title: 'When',
@@ -149,23 +149,23 @@ export const posting = {
     street: 'Street address',
     streetExample: '12 Example Lane',
     useLocation: 'Use my location',
-    noLocation: 'Your location could not be found. Try again outdoors.',
+    noLocation: 'Your location couldn’t be found. Try again outdoors.',
     roughLocation:
       'Your location is too rough to mark a house. Turn on precise location, or move the pin by hand.',
-    lookupFailed: 'The address could not be looked up.',
-    lookupLater: 'The address will be looked up when you are connected.',
+    lookupFailed: 'The address couldn’t be looked up.',
+    lookupLater: 'The address will be looked up when you’re connected.',
     found: 'Is this your house? Drag the pin if not.',
     placed: 'Your sale is pinned.',
     approximate:
       'There is no street map here, so directions will use the address that you typed.',
     unsure:
-      'We could not find the exact house. Move the pin onto it, or confirm it as it is.',
+      'We couldn’t find the exact house. Move the pin onto it, or confirm it as it is.',
     unsureWithoutMap:
-      'We could find only the area. Use your location if you are there, or confirm this rough pin.',
+      'We could find only the area. Use your location if you’re there, or confirm this rough pin.',
     changed: 'The address has changed. Is the pin still right?',
     confirm: 'Confirm pin',
     needsPin:
-      'We could not find the exact house. Confirm the pin, then publish.',
+      'We couldn’t find the exact house. Confirm the pin, then publish.',
   },
   privacy: {
     blur: 'Blur exact address',
@@ -180,7 +180,7 @@ export const posting = {
     },
     manualHint: 'Reveal it from your sale, or send it to one buyer in a chat.',
     remindedHint:
-      'Reveal it from your sale at any time. We will remind you an hour before opening.',
+      'Reveal it from your sale at any time. We’ll remind you an hour before opening.',
     keptHint: 'It will be revealed at the time that you set before.',
     timedHint: 'Everyone will see the address from {{day}} at {{time}}.',
     passed: 'That time has passed. Choose another, or turn the blur off.',
@@ -188,15 +188,15 @@ export const posting = {
   reasons: {
     hint: 'Goes to the field',
     guest: 'Sign in to upload and publish',
-    suspended: 'A suspended account cannot post',
+    suspended: 'A suspended account can’t post',
     adding: 'Adding photos…',
     noPhotos: 'Add a photo',
     uploading_one: 'Uploading {{count}} photo…',
     uploading_other: 'Uploading {{count}} photos…',
     failed_one: '{{count}} photo failed to upload',
     failed_other: '{{count}} photos failed to upload',
-    refused_one: 'Remove the photo that cannot be used',
-    refused_other: 'Remove the {{count}} photos that cannot be used',
+    refused_one: 'Remove the photo that can’t be used',
+    refused_other: 'Remove the {{count}} photos that can’t be used',
     title: { missing: 'Add a title', wrong: 'Shorten the title' },
     pricingNotes: {
       missing: 'Check the pricing notes',
@@ -255,14 +255,14 @@ export const posting = {
       action: 'Delete sale',
       question: 'Delete this sale?',
       warning:
-        'It disappears for everyone, with its photos. This cannot be undone.',
+        'It disappears for everyone, with its photos. This can’t be undone.',
       confirm: 'Delete for good',
       done: 'Your sale is deleted.',
     },
   },
   reminder: {
     title: 'Your sale opens in an hour',
-    body: 'Shoppers cannot see the address of “{{title}}” yet. Tap to reveal it.',
+    body: 'Shoppers can’t see the address of “{{title}}” yet. Tap to reveal it.',
   },
   rain: {
     title: 'Rain plan',

@@ -3,7 +3,7 @@ export const safety = {
     action: 'Block',
     question: 'Block {{name}}?',
     effect:
-      'You will not see each other’s posts or be able to message each other, and any address shared between you is taken back.',
+      'You won’t see each other’s posts or be able to message each other, and any address shared between you is taken back.',
     done: '{{name}} is blocked',
   },
   blocked: {
