@@ -30,7 +30,11 @@ test('an item is listed with the native pickers, found and saved', async () => {
   await app.tap(/^Item/);
   await app.tap('Library');
   await app.type('Title', 'Brass lamp');
+  const notesProps = () => app.screen.getByLabelText(/^Pickup details/).props;
+  const notesBefore = notesProps();
   await app.type('Price', '1,200');
+  // Rendering the notes again would have made them a new list of styles.
+  expect(notesProps().style).toBe(notesBefore.style);
   await choose(app, 'Category', 'vintage', 2);
   await choose(app, 'Condition', 'fair', 4);
   await app.tap('Use my location');

@@ -12,8 +12,13 @@ import { useDraftForm } from '../../libs/posting/useDraftForm';
 import { useApiQuery, usePagedQuery } from '../../libs/queries/api-queries';
 import { useServerConfig } from '../../libs/queries/useServerConfig';
 import { useUser } from '../../libs/session/session';
-import { DescriptionFields } from './DescriptionFields';
-import { PickupFields } from './PickupFields';
+import {
+  CategoryField,
+  ConditionField,
+  PriceField,
+  TitleField,
+} from './DescriptionFields';
+import { PickupNotesField, PlaceField, SaleField } from './PickupFields';
 
 interface Props {
   title: string;
@@ -25,18 +30,20 @@ export function ItemEditor({ title, start, onPublished }: Props) {
   const { t } = useTranslation();
   const draft = useDraftForm(itemPosts, start);
   const { form, values } = draft;
-  const { data: ownSales = [] } = usePagedQuery(
+  const { data: ownSales } = usePagedQuery(
     salesApi.listMySales,
     { query: {} },
     { enabled: useUser() !== null },
   );
-  const ownStreets = useOwnStreets(values.saleId || ownSales[0]?.id);
+  const ownStreets = useOwnStreets(values.saleId || ownSales?.[0]?.id);
   const country = useServerConfig()?.country;
   const isEdit = draft.original !== undefined;
 
   const problems = findItemProblems(values, { isEdit, ownStreets, country });
-  const errorAt = (field: string) => draft.errorAt(field, problems);
-  const fields = { form, values, errorAt };
+  const field = (name: keyof ItemValues) => ({
+    form,
+    error: draft.errorAt(name, problems),
+  });
 
   return (
     <PostForm
@@ -46,10 +53,21 @@ export function ItemEditor({ title, start, onPublished }: Props) {
       onPublished={onPublished}
     >
       <FormSection number={2} title={t('posting.what.title')}>
-        <DescriptionFields {...fields} />
+        <TitleField {...field('title')} />
+        <PriceField {...field('price')} />
+        <CategoryField {...field('category')} category={values.category} />
+        <ConditionField {...field('condition')} condition={values.condition} />
       </FormSection>
       <FormSection number={3} title={t('market.item.pickup')}>
-        <PickupFields {...fields} ownSales={ownSales} isEdit={isEdit} />
+        <SaleField form={form} saleId={values.saleId} ownSales={ownSales} />
+        {values.saleId === '' && (
+          <PlaceField
+            {...field('postalCode')}
+            isLocated={values.point !== null}
+            isEdit={isEdit}
+          />
+        )}
+        <PickupNotesField {...field('pickupNotes')} />
       </FormSection>
     </PostForm>
   );

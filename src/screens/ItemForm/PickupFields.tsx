@@ -1,5 +1,5 @@
 import MyLocation from '@material-design-icons/svg/filled/my_location.svg';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TEXT_LENGTH } from '#domain/limits';
@@ -14,33 +14,11 @@ import { locate } from '../../services/location.service';
 import type { FieldProps } from './field-props';
 import { SelectField } from './SelectField';
 
-interface Props extends FieldProps {
-  ownSales: SaleCard[];
-  isEdit: boolean;
-}
-
-export function PickupFields(props: Props) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SaleLink {...props} />
-      {props.values.saleId === '' && <OwnPlace {...props} />}
-      <FieldAnchor name="pickupNotes">
-        <FormTextField
-          multiline
-          control={props.form.control}
-          name="pickupNotes"
-          label={t('market.form.notes')}
-          placeholder={t('market.form.notesExample')}
-          maxCharacters={TEXT_LENGTH.pickupNotes.max}
-          error={props.errorAt('pickupNotes')}
-        />
-      </FieldAnchor>
-    </>
-  );
-}
-
-function SaleLink({ form, values: { saleId }, ownSales }: Props) {
+export const SaleField = memo(function SaleLink({
+  form,
+  saleId,
+  ownSales = [],
+}: FieldProps & { saleId: string; ownSales?: SaleCard[] }) {
   const { t } = useTranslation();
   const options = ownSales
     .filter(sale => sale.status === 'active' || sale.id === saleId)
@@ -62,9 +40,14 @@ function SaleLink({ form, values: { saleId }, ownSales }: Props) {
       />
     )
   );
-}
+});
 
-function OwnPlace({ form, values, errorAt, isEdit }: Props) {
+export const PlaceField = memo(function OwnPlace({
+  form,
+  isLocated,
+  isEdit,
+  error,
+}: FieldProps & { isLocated: boolean; isEdit: boolean }) {
   const { t } = useTranslation();
   const [isLocating, setIsLocating] = useState(false);
 
@@ -81,7 +64,7 @@ function OwnPlace({ form, values, errorAt, isEdit }: Props) {
     }
   }
 
-  if (values.point) {
+  if (isLocated) {
     return (
       <Banner
         icon={MyLocation}
@@ -101,7 +84,7 @@ function OwnPlace({ form, values, errorAt, isEdit }: Props) {
         name="postalCode"
         label={t('posting.where.postalCode')}
         hint={t(isEdit ? 'market.form.keptPlaceHint' : 'market.form.placeHint')}
-        error={errorAt('postalCode')}
+        error={error}
         autoComplete="postal-code"
         autoCapitalize="characters"
         autoCorrect={false}
@@ -119,7 +102,27 @@ function OwnPlace({ form, values, errorAt, isEdit }: Props) {
       />
     </FieldAnchor>
   );
-}
+});
+
+export const PickupNotesField = memo(function Notes({
+  form,
+  error,
+}: FieldProps) {
+  const { t } = useTranslation();
+  return (
+    <FieldAnchor name="pickupNotes">
+      <FormTextField
+        multiline
+        control={form.control}
+        name="pickupNotes"
+        label={t('market.form.notes')}
+        placeholder={t('market.form.notesExample')}
+        maxCharacters={TEXT_LENGTH.pickupNotes.max}
+        error={error}
+      />
+    </FieldAnchor>
+  );
+});
 
 const styles = StyleSheet.create({
   place: { gap: 10 },
