@@ -31,8 +31,13 @@ test.each([
   ["men's boots", 'mens boots'],
   ['"oak" table!', 'oak table'],
   ['salt&pepper', 'salt and pepper'],
+  ['black & decker', 'black+decker'],
 ])('reads %j as %j', (typed, clean) => {
   expect(parseSearch(typed)).toEqual(parseSearch(clean));
+});
+
+test('initials are found without their full stops', () => {
+  expect(keywordsOf('G.I. Joe')).toContain('gi');
 });
 
 test('punctuation alone is no search', () => {

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, without } from 'es-toolkit';
 import { wordsOf } from './street-words';
 
 /** What was typed in the search box, in the form that titles are matched in. */
@@ -43,9 +43,10 @@ function searchWordsOf(text: string): string[] {
     .flatMap(part => (SIGN.test(part) ? [part] : wordsOf(part)));
 }
 
-/** Every word and stem that finds a title. "T-shirt" is also "tshirt". */
+/** Every word and stem that finds a title. "T-shirt" is also "tshirt", and "G.I." "gi". */
 export function keywordsOf(title: string): string[] {
-  const words = searchWordsOf(`${title} ${title.replace(/-/g, '')}`);
+  const joined = title.replace(/-/g, '').replace(/\b([a-z])\./gi, '$1');
+  const words = searchWordsOf(`${title} ${joined}`);
   return uniq(words.flatMap(word => [word, stemOf(word)]));
 }
 
@@ -57,7 +58,8 @@ export function parseSearch(typed: string): SearchPhrase | null {
     return null;
   }
   return {
-    stems: uniq(words.map(stemOf)),
+    // A title may as well join its words with a comma, a plus or "with".
+    stems: uniq(without(words, 'and').map(stemOf)),
     last: { start, stem: stemOf(start) },
   };
 }
