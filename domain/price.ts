@@ -31,6 +31,12 @@ export function parsePrice(typed: string): number | null {
   return Number(units.replace(/\D/g, '') + decimals.padEnd(2, '0'));
 }
 
+/** True of "$" and "fr", which more typing can make into a price. */
+export function isStartOfPrice(typed: string): boolean {
+  const isStartOfFree = 'free'.startsWith(typed.trim().toLowerCase());
+  return isStartOfFree || parsePrice(`${typed}0`) !== null;
+}
+
 /** What to put back in a price field: "5", "19.99". */
 export function toPriceText(cents: number): string {
   return (cents / CENTS_PER_UNIT).toFixed(cents % CENTS_PER_UNIT ? 2 : 0);

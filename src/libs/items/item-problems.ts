@@ -1,6 +1,6 @@
 import { itemFieldsSchema } from '#domain/item-input';
 import { parsePostalCode } from '#domain/postal-code';
-import { priceTextSchema } from '#domain/price';
+import { isStartOfPrice, parsePrice, priceTextSchema } from '#domain/price';
 import { mentionsAddress } from '#domain/street';
 import { t } from '../i18n/i18n';
 import { checkText, type Problem } from '../posting/problem';
@@ -25,10 +25,9 @@ export function findItemProblems(
   values: ItemValues,
   setting: Setting,
 ): Problem[] {
-  const priceReasons = t('market.form.reasons.price', { returnObjects: true });
   return [
     ...checkPublicText('title', values, setting),
-    ...checkText('price', priceTextSchema, values.price, priceReasons),
+    ...checkPrice(values),
     ...checkChosen('category', values),
     ...checkChosen('condition', values),
     ...checkPlace(values, setting),
@@ -49,6 +48,13 @@ function checkPublicText(
   }
   const reasons = t(TEXT_REASONS[field], { returnObjects: true });
   return checkText(field, itemFieldsSchema.shape[field], text, reasons);
+}
+
+/** A price that is only begun counts as none, so that typing it is not scolded. */
+function checkPrice({ price }: ItemValues): Problem[] {
+  const isBegun = parsePrice(price) === null && isStartOfPrice(price);
+  const reasons = t('market.form.reasons.price', { returnObjects: true });
+  return checkText('price', priceTextSchema, isBegun ? '' : price, reasons);
 }
 
 function checkChosen(
