@@ -2,12 +2,13 @@ import { maskContacts } from '#domain/contact-masking';
 import type { ItemChanges, NewItem } from '#domain/item-input';
 import { DAY_MS } from '#domain/units';
 import { pick } from 'es-toolkit';
+import type { Knex } from 'knex';
 import { randomUUID } from 'node:crypto';
 import { inTransaction, type Context } from '../../platform/context';
-import { takeTurn } from '../../platform/database/dialect';
 import { conflict, invalid, notFound } from '../../platform/errors';
 import { spendQuota, type Quota } from '../../platform/quota';
 import type { ItemRow } from '../../platform/tables/items';
+import { claimPostId } from '../../policy/post-ids';
 import { requireAccess, type Member } from '../../policy/viewer';
 import { attachPhotos, releasePhotos } from '../media/photo-uses';
 import { notifyFollowers } from '../notifications/broadcasts';
@@ -43,19 +44,15 @@ export async function createItem(
   }
 
   return inTransaction(outer, async context => {
-    await takeTurn(context.db, `item:${id}`);
-    const [earlier] = await lockItems(context.db, { id });
-    if (earlier?.sellerId === seller.id) {
-      return earlier;
-    }
+    const key = { id, sellerId: seller.id };
+    const earlier = await claimPostId(context.db, key, lockItem);
     if (earlier) {
-      throw conflict('This id is already in use.');
+      return earlier;
     }
     await spendQuota(context, NEW_ITEMS, seller.id);
 
     const item: ItemRow = {
-      id,
-      sellerId: seller.id,
+      ...key,
       ...(await placeItem(context, seller.id, whereabouts)),
       ...(await describeItem(context, seller, id, input)),
       currency: context.settings.CURRENCY,
@@ -125,8 +122,13 @@ export function deleteItemsOf({ db }: Context, sellerId: string) {
   return removeItems(db, { sellerId });
 }
 
-async function lockOwnItem({ db }: Context, seller: Member, id: string) {
+async function lockItem(db: Knex, id: string) {
   const [item] = await lockItems(db, { id });
+  return item;
+}
+
+async function lockOwnItem({ db }: Context, seller: Member, id: string) {
+  const item = await lockItem(db, id);
   if (item?.sellerId !== seller.id) {
     throw notFound();
   }

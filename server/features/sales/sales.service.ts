@@ -3,11 +3,11 @@ import { DAY_MS } from '#domain/units';
 import { omit } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { inTransaction, type Context } from '../../platform/context';
-import { takeTurn } from '../../platform/database/dialect';
 import { conflict, invalid, notFound } from '../../platform/errors';
 import { spendQuota, type Quota } from '../../platform/quota';
 import type { SaleRow } from '../../platform/tables/sales';
 import { isOver } from '../../policy/address';
+import { claimPostId } from '../../policy/post-ids';
 import { requireAccess, type Member } from '../../policy/viewer';
 import { releasePhotos } from '../media/photo-uses';
 import { announceSale } from './sale-events';
@@ -39,21 +39,14 @@ export function createSale(
   input: NewSale,
 ): Promise<SaleRow> {
   const { id = randomUUID(), status = 'active' } = input;
+  const key = { id, sellerId: seller.id };
   return inTransaction(outer, async context => {
-    await takeTurn(context.db, `sale:${id}`);
-    const earlier = await lockSale(context.db, id);
-    if (earlier?.sellerId === seller.id) {
+    const earlier = await claimPostId(context.db, key, lockSale);
+    if (earlier) {
       return earlier;
     }
-    if (earlier) {
-      throw conflict('This id is already in use.');
-    }
     await spendQuota(context, NEW_SALES, seller.id);
-    return saveSale(
-      context,
-      { ...input, id, status, sellerId: seller.id },
-      null,
-    );
+    return saveSale(context, { ...input, ...key, status }, null);
   });
 }
 

@@ -2,6 +2,11 @@ import type { Knex } from 'knex';
 import { belongsTo, instant } from './columns';
 
 export async function createSaleTables(db: Knex) {
+  // Every id that a sale or an item has ever had.
+  await db.schema.createTable('postIds', table => {
+    table.uuid('id').primary();
+  });
+
   await db.schema.createTable('sales', table => {
     table.uuid('id').primary();
     belongsTo(table, 'sellerId', 'users');

@@ -43,6 +43,7 @@ export type EncodedSaleRow = Omit<SaleRow, JsonColumn> &
 
 declare module 'knex/types/tables' {
   interface Tables {
+    postIds: { id: string };
     sales: Knex.CompositeTableType<SaleRow, EncodedSaleRow>;
     saleRevisions: { saleId: string; revision: number };
     blurredPoints: Point & { sellerId: string; position: number };

@@ -1,3 +1,4 @@
+import { v4 as uuid } from 'uuid';
 import type { Failure } from '../../services/api-error';
 import { showToast } from '../feedback/toast';
 import { t } from '../i18n/i18n';
@@ -66,9 +67,13 @@ export function definePosts<Values extends PostValues, Body extends object>(
   });
 
   function returnAsDraft(id: string, { code, message, fields = {} }: Failure) {
+    showToast(t(`posting.${kind}.returned`));
+    if (code === 'id_taken') {
+      const setback = t('posting.deletedSince');
+      return drafts.revise(id, () => ({ postId: uuid(), setback }));
+    }
     const refusal = Object.values(fields)[0] ?? message;
     const setback = code === 'expired' ? t('posting.expired') : refusal;
-    showToast(t(`posting.${kind}.returned`));
     return drafts.revise(id, () => ({ mayExist: true, setback }));
   }
 

@@ -8,6 +8,8 @@ export const posting = {
   storageFull:
     'This device has no room to store the post. Free some space and try again.',
   expired: 'This couldn’t be sent within 24 hours. Check it and try again.',
+  deletedSince:
+    'This was already posted, then deleted. Publish it to post it again.',
   publish: { now: 'Publish', later: 'Post when connected' },
   save: { now: 'Save changes', later: 'Save when connected' },
   sale: {
