@@ -62,6 +62,15 @@ test.each([
   expect(Object.keys(fields)).toEqual([field]);
 });
 
+test('a blank parameter counts as left out', async () => {
+  const query = { ...HOME, radius: '', date: '', onlyNew: '', limit: '' };
+
+  expect(await server.guest.call('listSales', { query })).toEqual({
+    results: [],
+    next: null,
+  });
+});
+
 test('unknown and malformed paths get the usual error', async () => {
   expect(await errorOf('/nothing')).toMatchObject({
     status: 404,
@@ -70,6 +79,24 @@ test('unknown and malformed paths get the usual error', async () => {
   expect(await errorOf('/sales/%E0%A4')).toMatchObject({
     status: 400,
     code: 'invalid',
+  });
+});
+
+test.each([
+  ['GET', '/sales/abc'],
+  ['DELETE', '/sales/abc'],
+  ['GET', '/sales/abc/calendar.ics'],
+  ['GET', '/items/abc'],
+  ['GET', '/sellers/abc'],
+  ['GET', '/threads/abc/messages'],
+])('%s %s, a link cut short, is no longer available', async (method, path) => {
+  const { token } = await server.register();
+  const headers = { authorization: `Bearer ${token}` };
+
+  expect(await errorOf(path, { method, headers })).toEqual({
+    status: 404,
+    code: 'not_found',
+    message: 'This is no longer available.',
   });
 });
 

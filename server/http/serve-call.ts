@@ -1,10 +1,17 @@
 import type { Endpoint } from '#domain/api/endpoint';
+import { omitBy } from 'es-toolkit';
 import type { Request, RequestHandler, Response } from 'express';
+import type * as z from 'zod';
 import { findMember } from '../features/accounts/sessions';
 import type { RawReply } from '../features/route';
 import { clientAt } from '../platform/client-address';
 import type { Context } from '../platform/context';
-import { forbidden, parseOrRefuse, unauthenticated } from '../platform/errors';
+import {
+  forbidden,
+  notFound,
+  parseOrRefuse,
+  unauthenticated,
+} from '../platform/errors';
 import { GUEST, requireAccess, type Viewer } from '../policy/viewer';
 import { readJson, readUpload } from './request-body';
 import { sendJson } from './send-json';
@@ -36,8 +43,8 @@ export function serveCall(
       clientAddress: clientAt(request.ip),
       origin:
         context.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
-      params: params && parseOrRefuse(params, request.params),
-      query: query && parseOrRefuse(query, request.query),
+      params: params && parsePath(params, request),
+      query: query && parseOrRefuse(query, filledIn(request.query)),
       body: body && parseOrRefuse(body, await readJson(request, response)),
       file: upload && (await readUpload(request, response, upload)),
     });
@@ -64,6 +71,20 @@ async function identify(context: Context, request: Request): Promise<Viewer> {
     throw unauthenticated();
   }
   return member;
+}
+
+/** A malformed id, as in a link that was cut short, names nothing. */
+function parsePath(schema: z.ZodObject, request: Request) {
+  const parsed = schema.safeParse(request.params);
+  if (!parsed.success) {
+    throw notFound();
+  }
+  return parsed.data;
+}
+
+/** A form sends its empty fields too, as in `?radius=&date=`. */
+function filledIn(query: Request['query']) {
+  return omitBy(query, value => value === '');
 }
 
 function send(response: Response, endpoint: Endpoint, reply: unknown) {

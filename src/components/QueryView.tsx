@@ -17,18 +17,10 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A link that was cut short has an id that the server refuses outright. */
-function isGone(error: Error | null): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.status === 404 || error.fields?.id !== undefined)
-  );
-}
-
 /** Shows a query's data, however stale, or else why there is none. */
 export function QueryView<Data>({ query, empty, children }: Props<Data>) {
   const { data, error, fetchStatus, refetch } = query;
-  if (isGone(error)) {
+  if (error instanceof ApiError && error.status === 404) {
     return <GoneState />;
   }
   if (data !== undefined) {

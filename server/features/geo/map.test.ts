@@ -101,7 +101,7 @@ test.each([
   [{ source: 'towns', z: 2, x: 9, y: 0 }, 204],
   [{ source: 'sampleton@1', z: 14, x: 0, y: 0 }, 204],
   [{ source: 'atlantis', z: 2, x: 0, y: 0 }, 404],
-  [{ source: 'towns', z: 'far', x: 0, y: 0 }, 400],
+  [{ source: 'towns', z: 'far', x: 0, y: 0 }, 404],
 ])('the tile %j answers %i', async (params, status) => {
   expect((await server.guest.request('getMapTile', { params })).status).toBe(
     status,
