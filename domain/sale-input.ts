@@ -11,8 +11,16 @@ import { lineSchema, paragraphsSchema } from './text';
 
 const TIME_HINT = 'Expected a time like 2027-05-15T08:00.';
 
-const saleTimeSchema = z.iso
-  .datetime({ offset: true, local: true, error: TIME_HINT })
+/** ISO 8601 also allows `08:00-04:00` and `08:00:00-0400`, which zod does not. */
+const spellOut = (time: string) =>
+  time
+    .replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+const saleTimeSchema = z
+  .string(TIME_HINT)
+  .overwrite(spellOut)
+  .check(z.iso.datetime({ offset: true, local: true, error: TIME_HINT }))
   .startsWith('2', TIME_HINT)
   .describe('With an offset, or on the wall clock at the sale');
 

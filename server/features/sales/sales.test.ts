@@ -53,6 +53,16 @@ describe('posting', () => {
     ]);
   });
 
+  test.each(['12:00Z', '08:00-04:00', '08:00:00-0400', '17:30+0530'])(
+    'a start at %s is understood',
+    async time => {
+      const dates = [{ ...SATURDAY, start: `2027-05-15T${time}` }];
+      const sale = await postSale(seller, { dates });
+
+      expect(sale.dates[0].start).toBe('2027-05-15T08:00:00-04:00');
+    },
+  );
+
   test('text is tidied, and contact details in it are masked', async () => {
     const sale = await postSale(seller, {
       title: '  Big   sale ',
