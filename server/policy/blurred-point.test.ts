@@ -70,3 +70,16 @@ test('another place gets its own point, and the first is kept', async () => {
   ).toBeLessThan(400);
   expect(blurOf(back)).toBe(blurOf(sale));
 });
+
+test('a nudge into the reach of an older point does not switch to it', async () => {
+  const seller = await server.register();
+  const older = movePoint(HOME, 405, 90);
+  await server.context
+    .db('blurredPoints')
+    .insert({ ...older, sellerId: seller.id, position: 0 });
+  const sale = await postSale(seller);
+
+  const nudged = await changeSale(seller, sale, pinAt(movePoint(HOME, 10, 90)));
+
+  expect(blurOf(nudged)).toBe(blurOf(sale));
+});

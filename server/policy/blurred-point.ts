@@ -24,13 +24,15 @@ export function rollBlurredPoint(exact: Point): Point {
 
 /**
  * The seller's public point for a place. A place gets one roll for good,
- * because the average of several would give the house away.
+ * because the average of several would give the house away. A post that has a
+ * point keeps it while it can: a jump would put the house on the rim of a ring.
  */
 export async function blurredPointFor(
   transaction: Knex,
   sellerId: string,
   exact: Point,
   kind: keyof typeof REUSE_METRES,
+  current?: Point | null,
 ): Promise<Point> {
   await takeTurn(transaction, `blur:${sellerId}`);
   const known = await transaction('blurredPoints')
@@ -39,7 +41,8 @@ export async function blurredPointFor(
     .orderBy('position');
 
   const { min, max } = REUSE_METRES[kind];
-  const reusable = known.find(point => {
+  const candidates = current ? [current, ...known] : known;
+  const reusable = candidates.find(point => {
     const metres = metresBetween(exact, point);
     return metres >= min && metres <= max;
   });

@@ -27,6 +27,7 @@ export async function placeSale(
   context: Context,
   sellerId: string,
   address: Address,
+  before: SaleRow | null,
 ) {
   const postalCode = parsePostalCode(
     address.postalCode,
@@ -36,7 +37,14 @@ export async function placeSale(
     throw invalid({ postalCode: 'This does not look like a postal code.' });
   }
   const pin = pinOf(address);
-  const blurred = await blurredPointFor(context.db, sellerId, pin, 'sale');
+  const current = before && { lat: before.blurLat, lng: before.blurLng };
+  const blurred = await blurredPointFor(
+    context.db,
+    sellerId,
+    pin,
+    'sale',
+    current,
+  );
 
   return {
     street: address.street,

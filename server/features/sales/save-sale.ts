@@ -24,7 +24,7 @@ export async function saveSale(
   wanted: WantedSale,
   stored: SaleRow | null,
 ): Promise<SaleRow> {
-  const place = await placeSale(context, wanted.sellerId, wanted);
+  const place = await placeSale(context, wanted.sellerId, wanted, stored);
   const before = stored && carryToZone(stored, place.timeZone);
   const sale = await buildSale(context, wanted, place, before);
   // A repeated request wakes no map and no calendar.
