@@ -64,13 +64,5 @@ export const salePosts = definePosts<SaleValues, NewSale>({
     }
   },
 
-  change(id, changes, { dates, revealAt }) {
-    // A new place may be in another zone, where the hours must read the same.
-    const movesHours = changes.dates ?? changes.exactLat ?? changes.exactLng;
-    const hours =
-      movesHours === undefined
-        ? {}
-        : { dates, revealAt: revealAt ?? undefined };
-    return changeOwnSale(id, { ...hours, ...changes });
-  },
+  change: changeOwnSale,
 });

@@ -9,7 +9,7 @@ export interface Publisher<Values, Body> {
   complete?: (values: Values) => Promise<Values>;
   toBody: (values: Values, photoUrls: string[]) => Body;
   create: (id: string, body: Body, values: Values) => Promise<unknown>;
-  change: (id: string, changes: Partial<Body>, whole: Body) => Promise<unknown>;
+  change: (id: string, changes: Partial<Body>) => Promise<unknown>;
 }
 
 /** The position of a photo that the server no longer has. */
@@ -43,13 +43,13 @@ export async function sendDraft<Values, Body extends object>(
     await checkWanted();
     if (original) {
       const before = toBody(original.values, urlsOf(original.photos));
-      await change(postId, changesBetween(before, body), body);
+      await change(postId, changesBetween(before, body));
       return;
     }
     await create(postId, body, values);
     // Repeating an id gives the first result, without the edits made since.
     if (draft.mayExist) {
-      await change(postId, body, body);
+      await change(postId, body);
     }
   }
 
