@@ -1,6 +1,7 @@
+import { omit } from 'es-toolkit';
 import type { Point } from './geo';
 import { NEW_SALE_WINDOW_MS } from './limits';
-import type { SaleCard, SaleLocation } from './sale';
+import type { Sale, SaleCard, SaleLocation } from './sale';
 
 /** The moment at which a sale stops being new, even unopened. */
 export const newUntil = (publishedAt: number) =>
@@ -37,4 +38,28 @@ export function exactPointOf(location: SaleLocation): Point | null {
 export function publicPointOf(location: SaleLocation): Point {
   const revealedPoint = location.addressBlurred ? null : exactPointOf(location);
   return revealedPoint ?? { lat: location.blurLat, lng: location.blurLng };
+}
+
+/** A cached sale, for a viewer who has since lost the right to its address. */
+export function withoutAddress(sale: SaleCard & Partial<Sale>) {
+  const rest = omit(sale, [
+    'street',
+    'postalCode',
+    'exactLat',
+    'exactLng',
+    'pinApproximate',
+  ]);
+  return { ...rest, addressBlurred: true };
+}
+
+/**
+ * A list may have brought news since the whole sale was fetched. No card holds
+ * an address that was shared in private, so that stays unless the sale moved.
+ */
+export function withLaterCard(sale: Sale, card: SaleCard) {
+  const isSamePlace =
+    sale.blurLat === card.blurLat && sale.blurLng === card.blurLng;
+  const lasting =
+    sale.addressBlurred && isSamePlace ? sale : withoutAddress(sale);
+  return { ...lasting, ...card };
 }

@@ -1,9 +1,8 @@
-import { pick } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { salesApi } from '#domain/api/sales';
 import { MAX_WATCHED_SALES } from '#domain/api/socket';
-import { saleCardSchema, type Sale, type SaleCard } from '#domain/sale';
-import { hasEnded } from '#domain/sale-state';
+import { saleCardSchema, type SaleCard } from '#domain/sale';
+import { hasEnded, withLaterCard } from '#domain/sale-state';
 import { SECOND_MS } from '#domain/units';
 import { ApiError } from '../../services/api-error';
 import { sendFrame } from '../../services/socket.service';
@@ -50,18 +49,6 @@ const awaitsReveal = (sale: SaleCard, now: number) =>
   Date.parse(sale.revealAt) <= now &&
   !hasEnded(sale, now);
 
-/**
- * A list may have brought news since the whole sale was fetched. No card holds
- * an address that was shared in private, so such an address is kept.
- */
-function withLaterCard(sale: Sale | undefined, card: SaleCard): OpenedSale {
-  const lasting =
-    sale && !sale.addressBlurred
-      ? pick(sale, ['photoDetails', 'seller', 'items'])
-      : sale;
-  return { ...lasting, ...card };
-}
-
 /** A sale that stays current. Until it loads, any cached card stands in. */
 export function useSale(saleId: string) {
   const { data, error, fetchStatus, isFetchedAfterMount, refetch } =
@@ -72,8 +59,8 @@ export function useSale(saleId: string) {
   const isFresh = isFetchedAfterMount && !error && data !== undefined;
   const isConfirmed = isFresh || isGone;
   const sale = useMemo((): OpenedSale | undefined => {
-    const card = !isConfirmed && findCached(saleCardSchema, saleId);
-    return card ? withLaterCard(data, card) : data;
+    const card = isConfirmed ? undefined : findCached(saleCardSchema, saleId);
+    return data && card ? withLaterCard(data, card) : (data ?? card);
   }, [data, isConfirmed, saleId]);
 
   // The socket tells of a reveal too, but a weak signal drops it first.

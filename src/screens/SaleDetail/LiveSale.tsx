@@ -1,7 +1,7 @@
 import Share from '@material-design-icons/svg/filled/ios_share.svg';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { hasEnded } from '#domain/sale-state';
+import { hasEnded, withoutAddress } from '#domain/sale-state';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { SaleActions } from '../../components/posting/SaleActions';
@@ -29,13 +29,14 @@ interface Props {
 }
 
 /** The sale with everything that this viewer can do about it. */
-export function LiveSale({ sale, isNew, onRetry }: Props) {
+export function LiveSale({ sale: cached, isNew, onRetry }: Props) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const config = useServerConfig();
-  const chat = useMessageSeller('sale', sale.id);
-  const isOwn = useUser()?.id === sale.sellerId;
-  const isOver = useFromNow(now => hasEnded(sale, now));
+  const chat = useMessageSeller('sale', cached.id);
+  const isOwn = useUser()?.id === cached.sellerId;
+  const isOver = useFromNow(now => hasEnded(cached, now));
+  const sale: OpenedSale = isOver && !isOwn ? withoutAddress(cached) : cached;
   const isPublic = sale.status === 'active' || sale.status === 'ended';
   const canAsk = !isOver && sale.street === undefined;
 

@@ -1,27 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SaleCard } from '#domain/sale';
 import { AppText } from '../../components/AppText';
 import { VisitedButton } from '../../components/saved/VisitedButton';
 import { Tappable } from '../../components/Tappable';
-import { useRequireAccount } from '../../libs/session/useRequireAccount';
+import { useReport } from '../../libs/safety/useReport';
 
 export function ShopperActions({ sale }: { sale: SaleCard }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requireAccount = useRequireAccount();
-
-  async function report() {
-    if (await requireAccount()) {
-      navigation.navigate('Report', { targetType: 'sale', targetId: sale.id });
-    }
-  }
+  const report = useReport();
 
   return (
     <View style={styles.row}>
       <VisitedButton sale={sale} />
-      <Tappable onPress={report} style={styles.report}>
+      <Tappable
+        onPress={() => report({ targetType: 'sale', targetId: sale.id })}
+        style={styles.report}
+      >
         <AppText tone="soft">{t('sale.report')}</AppText>
       </Tappable>
     </View>
