@@ -1,7 +1,8 @@
 import {
   DIRECTIONS,
+  formsOf,
+  FULL_WORDS,
   NUMBER_WORDS,
-  OTHER_WORDS,
   STREET_TYPES,
   TITLES,
   wordsOf,
@@ -12,6 +13,8 @@ export interface StreetName {
   words: string[];
   /** Without spaces, so that Green Spring is Greenspring. */
   key: string;
+  /** The same, but with abbreviations left as they were written. */
+  letters: string;
   /** What is left without types and directions: "joppa" of West Joppa Road. */
   proper: string[];
   properKey: string;
@@ -33,9 +36,7 @@ function writeOut(word: string, next: string | undefined): string {
   const title = next && !isQualifier(next) ? TITLES.get(word) : undefined;
   return (
     title ??
-    STREET_TYPES.get(word) ??
-    DIRECTIONS.get(word) ??
-    OTHER_WORDS.get(word) ??
+    FULL_WORDS.get(word) ??
     word.replace(/^(\d+)(?:st|nd|rd|th|e|er|re|eme)$/, '$1')
   );
 }
@@ -60,6 +61,7 @@ function nameOf(foldedWords: string[]): StreetName {
   return {
     words,
     key: words.join(''),
+    letters: foldedWords.join(''),
     proper,
     properKey: proper.join(''),
     qualifiers: named ? words.filter(isQualifier) : words.slice(1),
@@ -128,10 +130,55 @@ export function isOneTypoFrom(
   if (place < 0 || digitsOf(typed) !== digitsOf(real[part])) {
     return false;
   }
+  // 100A Street runs beside 100 Street.
+  if (/\d/.test(typed.charAt(place - 1))) {
+    return false;
+  }
   const word = wordAt(part === 'key' ? real.words : real.proper, place);
   return word === real.properKey
     ? word.length >= SHORTEST_NAME_WITH_TYPOS
     : word.length > 1;
+}
+
+function spellsOut(letters: string, [word, ...rest]: string[]): boolean {
+  if (word === undefined) {
+    return letters === '';
+  }
+  return formsOf(word).some(
+    form =>
+      letters.startsWith(form) && spellsOut(letters.slice(form.length), rest),
+  );
+}
+
+/** "OakRd" hides an abbreviation, and "W ickfield" shows one that is not there. */
+function hasMisplacedSpace(typed: StreetName, real: StreetName): boolean {
+  return (
+    typed.letters[0] === real.letters[0] && spellsOut(typed.letters, real.words)
+  );
+}
+
+/** "Oak Rdd" or "9yh Street". "Oak Ct" is no slip for "Oak St": it means something. */
+function hasTypoInAbbreviation(typed: StreetName, real: StreetName): boolean {
+  const { words } = typed;
+  if (words.length !== real.words.length) {
+    return false;
+  }
+  const place = words.findIndex((word, index) => word !== real.words[index]);
+  const slip = words[place] ?? '';
+  const meant = real.words[place] ?? '';
+  // With no other word to bear it out, Elk would pass for Lk, which is Lake.
+  const isBorneOut = meant !== real.properKey || /^\d/.test(meant);
+  return (
+    isBorneOut &&
+    words.every(
+      (word, index) => index <= place || word === real.words[index],
+    ) &&
+    !FULL_WORDS.has(slip) &&
+    digitsOf(slip) === digitsOf(meant) &&
+    formsOf(meant).some(
+      form => /\D{2}/.test(form) && placeOfTypo(slip, form) >= 0,
+    )
+  );
 }
 
 /**
@@ -142,7 +189,11 @@ export function likeness(typed: StreetName, real: StreetName): Likeness | null {
   if (typed.key === real.key) {
     return 'same';
   }
-  if (isOneTypoFrom(typed.key, real, 'key')) {
+  if (
+    isOneTypoFrom(typed.key, real, 'key') ||
+    hasMisplacedSpace(typed, real) ||
+    hasTypoInAbbreviation(typed, real)
+  ) {
     return 'typo';
   }
   if (!typed.qualifiers.every(word => real.qualifiers.includes(word))) {

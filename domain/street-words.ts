@@ -21,14 +21,33 @@ export const DIRECTIONS = spellings(`
   north n nord, south s sud, east e est, west w ouest o,
   northeast ne, northwest nw, southeast se, southwest sw`);
 
-export const OTHER_WORDS = spellings(`
-  and &, bend bnd, branch br, bridge brg, brook brk, center ctr centre,
-  county co cnty, cove cv, creek crk, crossing xing, estates ests, fort ft,
-  gardens gdns, glen gln, grove grv, harbor hbr harbour, heights hts, hill hl,
-  hills hls, hollow holw, junction jct, junior jr, lake lk, landing lndg,
-  manor mnr, meadow mdw, meadows mdws, mount mt, mountain mtn, park pk,
-  point pt, ridge rdg, sainte ste, saint sankt, spring spg, springs spgs,
-  station sta, trace trce, valley vly, view vw, village vlg, doctor doktor`);
+/** Words that end some names (Deer Run) and are part of others (Deer Run Road). */
+export const NAME_ENDINGS = spellings(`
+  bay, beach bch, bend bnd, bluff blf, branch br, bridge brg, brook brk,
+  canyon cyn, causeway cswy, center ctr centre, chase, cliff clf, club clb,
+  commons cmns, connector conn, corner cor, course crse, cove cv, creek crk,
+  crest crst, crossing xing, cutoff, estates ests, falls fls, field fld,
+  fields flds, forest frst, forge frg, fork frk, garden gdn, gardens gdns,
+  garth, gate, gateway gtwy, glen gln, green grn, grove grv,
+  harbor hbr harbour, haven hvn, heights hts, hill hl, hills hls, hollow holw,
+  junction jct, knoll knl, knolls knls, lake lk, lakes lks, landing lndg,
+  manor mnr, meadow mdw, meadows mdws, mews, mill ml, mills mls, mountain mtn,
+  orchard orch, park pk, pass, path, point pt, ranch rnch, ridge rdg,
+  river riv, row, run, shore shr, shores shrs, spring spg, springs spgs, spur,
+  station sta, summit smt, trace trce, valley vly, view vw, village vlg,
+  vista vis, walk, woods wds`);
+
+const OTHER_WORDS = spellings(`
+  and &, county co cnty, fort ft, junior jr, mount mt, sainte ste,
+  saint sankt, doctor doktor`);
+
+/** From every spelling above to the word written out. */
+export const FULL_WORDS = new Map([
+  ...STREET_TYPES,
+  ...DIRECTIONS,
+  ...NAME_ENDINGS,
+  ...OTHER_WORDS,
+]);
 
 export const NUMBER_WORDS = spellings(`
   1 first, 2 second, 3 third, 4 fourth, 5 fifth, 6 sixth, 7 seventh, 8 eighth,
@@ -40,6 +59,20 @@ export const TITLES = new Map([
   ['st', 'saint'],
   ['dr', 'doctor'],
 ]);
+
+const FORMS = new Map<string, string[]>();
+for (const [form, full] of [...FULL_WORDS, ...TITLES]) {
+  FORMS.set(full, [...(FORMS.get(full) ?? []), form]);
+}
+
+const NUMBER_ENDINGS = ['', 'st', 'nd', 'rd', 'th'];
+
+/** The ways to type a word that has been written out. */
+export function formsOf(word: string): string[] {
+  return /^\d+$/.test(word)
+    ? NUMBER_ENDINGS.map(ending => word + ending)
+    : (FORMS.get(word) ?? [word]);
+}
 
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',

@@ -1,6 +1,12 @@
 import { isOneTypoFrom, streetName, type StreetName } from './street-name';
 import { parseHouseNumber } from './street-number';
-import { DIRECTIONS, foldAddress, STREET_TYPES, wordsOf } from './street-words';
+import {
+  DIRECTIONS,
+  foldAddress,
+  NAME_ENDINGS,
+  STREET_TYPES,
+  wordsOf,
+} from './street-words';
 
 /** One way to understand a typed street line. */
 export interface StreetReading {
@@ -101,7 +107,9 @@ function endingAt(
     return STREET_TYPES.has(next) && !isState ? null : 'likely';
   }
   const [first = ''] = rest;
-  if (DIRECTIONS.has(first) || rest.some(word => STREET_TYPES.has(word))) {
+  // Oak Road North and Oak Road Spur are not Oak Road.
+  const continuesName = DIRECTIONS.has(first) || NAME_ENDINGS.has(first);
+  if (continuesName || rest.some(word => STREET_TYPES.has(word))) {
     return null;
   }
   if (/^\d{1,4}$/.test(first)) {

@@ -97,6 +97,8 @@ describe('in the United States', () => {
     '16 Acorn',
     '16 Acron St',
     '16 Acorn Stret',
+    '16 Acorn Sy',
+    '16 AcornSt, Sampleton',
     '16B Acorn St',
     'Apt 4, 16 Acorn St',
     '16 Acorn St #4, Sampleton, NY 00101',
@@ -135,6 +137,7 @@ describe('in the United States', () => {
     ['50 Main St', 'street', 'a place in a wide gap'],
     ['3 Faraway Rd', 'postal', 'a distant town'],
     ['10 Main Garth', 'postal', 'Main Street'],
+    ['10 Main Street Spur', 'postal', 'Main Street'],
     ['10 Main Ave', 'postal', 'Main Street'],
     ['5 W Lake Ave', 'postal', 'East Lake Avenue'],
     ['7 Wengate', 'postal', 'one of two streets that both fit'],
@@ -145,13 +148,16 @@ describe('in the United States', () => {
   test('TIGER ranges number a street that the map leaves bare', async () => {
     const { DATA_DIR: dataDir } = server.context.settings;
     const file = join(dataDir, 'ranges.csv');
-    const ends = [map.at(0, 160), map.at(100, 160)].map(
-      ({ lat, lng }) => `${lng} ${lat}`,
-    );
+    const lineFrom = east =>
+      [map.at(east, 160), map.at(east + 100, 160)].map(
+        ({ lat, lng }) => `${lng} ${lat}`,
+      );
     await writeFile(
       file,
       `from;to;interpolation;street;city;state;postcode;geometry
-       198;100;even;Unnumbered Ln;Example;NY;00201;LINESTRING(${ends})`,
+       198;100;even;Unnumbered Ln;Example;NY;00201;LINESTRING(${lineFrom(0)})
+       300;398;all;Long Rd;Example;NY;00201;LINESTRING(${lineFrom(200)})
+       333;387;odd;Long Rd;Example;NY;00201;LINESTRING(${lineFrom(900)})`,
     );
     await importRegion({ file, dataDir, country: 'US' });
 
@@ -162,6 +168,8 @@ describe('in the United States', () => {
       map.at(100, 160),
     );
     await expectAt('101 Unnumbered Lane', '00201', 'street');
+    await expectAt('333 Long Rd', '00201', 'interpolated', map.at(900, 160));
+    await expectAt('301 Long Rd', '00201', 'interpolated', map.at(201, 160));
   });
 
   test.each([

@@ -6,6 +6,8 @@ export interface Finding extends Point {
   precision: Precision;
   postalCode?: string | null;
   town?: string | null;
+  /** Estimated from the numbers on the other side of the road. */
+  isFromOpposite?: boolean;
 }
 
 /** All of the findings that share the best precision. */

@@ -18,8 +18,15 @@ function placeInRange(range: NumberRange, number: number): Finding[] {
     return [];
   }
   const share = first === last ? 0.5 : (number - first) / (last - first);
+  // TIGER says "all" where it knows only one side, whose ends are both odd or even.
+  const isFromOpposite = [first, last].every(end => (number - end) % 2 !== 0);
   return [
-    { ...pointAlong(line, share), precision: 'interpolated', postalCode },
+    {
+      ...pointAlong(line, share),
+      precision: 'interpolated',
+      postalCode,
+      isFromOpposite,
+    },
   ];
 }
 
@@ -89,9 +96,11 @@ export function locateNumber(
 
   // A long road may start counting again in the next town.
   const estimates = interpolate(region, streetId, Number(numbers.at(-1)));
-  const local = estimates.find(isInDistrict);
+  const local = estimates.filter(isInDistrict);
   const credible = exact.filter(
-    house => !local || metresBetween(house, local) < SAME_HOUSE_M,
+    house =>
+      local.length === 0 ||
+      local.some(estimate => metresBetween(house, estimate) < SAME_HOUSE_M),
   );
   return credible.length > 0 ? credible : preferring(estimates, isInDistrict);
 }

@@ -52,7 +52,7 @@ function doubtOf(
     return Infinity;
   }
   const place = stretch.district === district ? 'inDistrict' : 'nextDoor';
-  return DOUBT[place][fit] + DOUBT_OF_ENDING[reading.ending];
+  return DOUBT[place][fit];
 }
 
 function bestMatches(regions: Region[], query: AddressQuery): Match[] {
@@ -65,10 +65,13 @@ function bestMatches(regions: Region[], query: AddressQuery): Match[] {
 
   const matches: Match[] = [];
   for (const [order, reading] of readings.entries()) {
+    const ownDoubt = DOUBT_OF_ENDING[reading.ending] + order / readings.length;
+    if (matches.some(({ doubt }) => doubt < ownDoubt)) {
+      continue;
+    }
     for (const { region, area } of nearby) {
       for (const stretch of region.stretchesIn(area.code)) {
-        const doubt =
-          doubtOf(reading, stretch, district) + order / readings.length;
+        const doubt = ownDoubt + doubtOf(reading, stretch, district);
         if (doubt < Infinity) {
           matches.push({ region, stretch, reading, doubt });
         }
@@ -117,7 +120,8 @@ export function searchRegions(
     mostPrecise(findings),
     ({ postalCode }) => postalCode === query.postalCode,
   );
-  const [best, ...rivals] = preferring(inBlock, ({ town }) =>
+  const onSide = preferring(inBlock, ({ isFromOpposite }) => !isFromOpposite);
+  const [best, ...rivals] = preferring(onSide, ({ town }) =>
     spaced(query.street).includes(spaced(town ?? '')),
   );
   if (!best) {
