@@ -4,6 +4,7 @@ await build({
   entryPoints: {
     cli: 'server/cli/main.ts',
     'heic-worker': 'server/features/media/heic-worker.js',
+    'road-worker': 'server/region/roads/road-worker.js',
   },
   outdir: 'dist',
   bundle: true,

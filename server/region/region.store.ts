@@ -65,10 +65,12 @@ function openRegion(edition: Edition) {
         ),
   });
 
+  const roads = openRoadGraph(join(edition.folder, GRAPH_FOLDER));
+
   return {
     ...edition,
     summary,
-    roadGraph: once(() => openRoadGraph(join(edition.folder, GRAPH_FOLDER))),
+    askRoads: roads.ask,
     districts: once(() => districts.all()),
     postalArea: (code: string) => area.get(code),
     stretchesIn: (district: string) => spelled.memo(district),
@@ -79,7 +81,10 @@ function openRegion(edition: Edition) {
       ranges.all(streetId).map((json): NumberRange => JSON.parse(json)),
     townsWithin: (bounds: Bounds) => towns.all(bounds),
     tile: ({ z, x, y }: Tile) => tile.get({ z, x, y }),
-    close: () => database.close(),
+    close() {
+      roads.close();
+      database.close();
+    },
   };
 }
 

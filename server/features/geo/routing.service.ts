@@ -22,7 +22,6 @@ interface Router {
   valhalla: Valhalla;
 }
 
-/** The engine shares Node's four worker threads with file reads and hashing. */
 const CALLS_AT_ONCE = 2;
 export const MAX_WAITING_CALLS = 24;
 const CACHED_DRIVES = 50_000;
@@ -45,12 +44,7 @@ function regionRouter(region: Region): Router {
   return {
     id: region.id,
     covers: point => contains(bounds, point),
-    async valhalla(action, request) {
-      const graph = await region.roadGraph();
-      return action === 'locate'
-        ? graph.locate(request)
-        : graph.matrix(request);
-    },
+    valhalla: region.askRoads,
   };
 }
 

@@ -1,6 +1,13 @@
 import { metresBetween, movePoint } from '#domain/geo';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startTownServer, TOWN_HOUSES } from '../../testing/town';
+
+vi.mock('node:child_process', async importOriginal => {
+  const original = await importOriginal();
+  return { ...original, fork: vi.fn(original.fork) };
+});
 
 const { downtown, westBank, eastBank } = TOWN_HOUSES;
 const IN_THE_WOODS = { lat: 43.578, lng: -74.625 };
@@ -46,6 +53,16 @@ test('points off the map get no time, and do not spoil the others', async () => 
   expect(await ask(IN_THE_WOODS)).toEqual({
     results: [null, null, null, null],
   });
+});
+
+test('the engine runs apart from the server, and comes back after a crash', async () => {
+  await drive(downtown.point, westBank.point);
+  const engine = fork.mock.results.at(-1).value;
+  engine.kill('SIGKILL');
+  await once(engine, 'disconnect');
+
+  const { distanceM } = await drive(eastBank.point, westBank.point);
+  expect(distanceM / 1000).toBeCloseTo(5.1, 0);
 });
 
 test.each([IN_THE_WOODS, ANOTHER_STATE])(

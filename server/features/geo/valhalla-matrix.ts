@@ -3,7 +3,7 @@ import type { Point } from '#domain/geo';
 import { METRES_PER_KM } from '#domain/units';
 import * as z from 'zod';
 
-/** Valhalla takes the same JSON in this process and over HTTP. */
+/** Valhalla takes the same JSON whether it is built in or hosted. */
 export type Valhalla = (
   action: 'locate' | 'sources_to_targets',
   request: object,
