@@ -62,6 +62,11 @@ test('a published day that is over may stay, but not change', () => {
   ]);
 });
 
+test('a day that was published with seconds is the same day without them', () => {
+  const published = [hours('10-27', '08:00:30', '13:00:30')];
+  expect(problemsWith([hours('10-27'), hours('10-30')], published)).toEqual([]);
+});
+
 const anySchedule = fc
   .tuple(
     nearClockChange,

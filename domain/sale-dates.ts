@@ -1,6 +1,6 @@
 import { SALE_DATES } from './limits';
 import { SECOND_MS } from './units';
-import { instantOf, sameTimeLater } from './wall-clock';
+import { instantOf, sameTimeLater, wholeMinutes } from './wall-clock';
 
 /** A stretch of opening hours as it travels: with an offset or wall-clock. */
 export interface DateBlock {
@@ -41,8 +41,10 @@ export function toSpan({ start, end }: DateBlock, timeZone: string): Span {
   };
 }
 
+/** To the minute, which is all that a form or a shopper sees of it. */
 export const isSameSpan = (a: Span, b: Span) =>
-  a.start === b.start && a.end === b.end;
+  wholeMinutes(a.start) === wholeMinutes(b.start) &&
+  wholeMinutes(a.end) === wholeMinutes(b.end);
 
 export const overlaps = (a: Span, b: Span) =>
   a.start < b.end && b.start < a.end;

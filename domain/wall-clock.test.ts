@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { nearClockChange, NEW_YORK } from './testing/times';
 import {
   addDays,
@@ -22,6 +22,18 @@ test("the wall clock reads as the runtime's own calendar does", () => {
     }),
   );
 });
+
+test.each(['5/15/2027, 00:05', '5/15/2027, 24:05', '05/15/2027 at 0:05'])(
+  'a phone may word the time as %s',
+  wording => {
+    const format = vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get');
+    onTestFinished(() => format.mockRestore());
+    format.mockReturnValue(() => wording);
+    expect(formatWithOffset(Date.parse('2027-05-15T04:05:30Z'), NEW_YORK)).toBe(
+      '2027-05-15T00:05:30-04:00',
+    );
+  },
+);
 
 test('a reading leads back to the first instant that shows it', () => {
   fc.assert(

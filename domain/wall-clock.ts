@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { memoize } from 'es-toolkit';
 import { DAY_MS, MINUTE_MS } from './units';
 
 /**
@@ -12,9 +12,33 @@ const DAY_LENGTH = 'YYYY-MM-DD'.length;
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const WITH_SECONDS_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 
+const clockIn = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    }),
+);
+
+/**
+ * Goes by the digits of `5/15/2027, 08:00` alone. Hermes leaves the wording of
+ * an offset to the phone's system, and may call the hour after midnight 24.
+ */
 function offsetMsAt(time: number, timeZone: string): number {
-  return Math.round(tzOffset(timeZone, new Date(time))) * MINUTE_MS;
+  const numbers = clockIn(timeZone).format(time).match(/\d+/g) ?? [];
+  const [month = NaN, day, year = NaN, hour = NaN, minute] =
+    numbers.map(Number);
+  const reading = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return reading - wholeMinutes(time);
 }
+
+export const wholeMinutes = (time: number) =>
+  Math.floor(time / MINUTE_MS) * MINUTE_MS;
 
 const utcText = (time: number, length: number) =>
   new Date(time).toISOString().slice(0, length);

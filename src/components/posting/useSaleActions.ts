@@ -20,6 +20,7 @@ import { showToast } from '../../libs/feedback/toast';
 import { t } from '../../libs/i18n/i18n';
 import { changeOwnSale, deleteOwnSale } from '../../libs/posting/own-sales';
 import { confirmRainPlan, nameRainPlan } from '../../libs/posting/rain-wording';
+import { usableZone } from '../../libs/posting/sale-zone';
 import { useUser } from '../../libs/session/session';
 import { describeError } from '../../libs/utils/error.utils';
 import type { MenuAction } from '../ActionMenu';
@@ -65,12 +66,13 @@ export function useSaleActions(sale: SaleCard, onDeleted?: () => void) {
     },
   });
 
-  const plans = isLive && mayPost ? rainPlans(sale, now) : [];
+  const zoned = { ...sale, timeZone: usableZone(sale.timeZone) };
+  const plans = isLive && mayPost ? rainPlans(zoned, now) : [];
   const rain = plans.map((plan): MenuAction => ({
     icon: plan.kind === 'cancel' ? Cancel : Move,
     label: nameRainPlan(plan),
     async onPress() {
-      if (await confirmRainPlan(sale, plan, now)) {
+      if (await confirmRainPlan(zoned, plan, now)) {
         await run(change({ dates: plan.dates }), t('posting.rain.done'));
       }
     },

@@ -10,6 +10,7 @@ import type { Sale } from '#domain/sale';
 import type { DateBlock } from '#domain/sale-dates';
 import { exactPointOf } from '#domain/sale-state';
 import { withoutOffset } from '#domain/wall-clock';
+import { usableZone } from './sale-zone';
 
 /** What the Sale form holds, besides its photos. */
 export type SaleValues = {
@@ -38,11 +39,9 @@ export const BLANK_SALE: SaleValues = {
   reveal: 'manual',
 };
 
-const deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-
 /** Until the address is known, the sale is taken to be where the device is. */
 export const zoneOf = ({ pin }: Pick<SaleValues, 'pin'>) =>
-  pin?.locality?.timeZone ?? deviceZone;
+  usableZone(pin?.locality?.timeZone);
 
 export function revealAtOf(
   values: Pick<SaleValues, 'reveal' | 'dates' | 'pin'>,

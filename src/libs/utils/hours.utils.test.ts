@@ -1,6 +1,6 @@
 import '#domain/testing/seed';
-import { tzOffset } from '@date-fns/tz';
 import fc from 'fast-check';
+import { offsetOf } from '#domain/sale-hours';
 import { HOUR_MS, MINUTE_MS } from '#domain/units';
 import {
   addDays,
@@ -22,7 +22,9 @@ beforeEach(() => {
   jest
     .spyOn(Date.prototype, 'getTimezoneOffset')
     .mockImplementation(function () {
-      return -tzOffset(deviceZone, this);
+      return (
+        -offsetOf(formatWithOffset(this.getTime(), deviceZone)) / MINUTE_MS
+      );
     });
 });
 
