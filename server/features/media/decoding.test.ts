@@ -1,6 +1,7 @@
 import { PHOTOS } from '#domain/limits';
 import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -212,6 +213,22 @@ describe('a refusal names the photo and the cause', () => {
       const frame = file.indexOf(frameMarker, 0, 'hex');
       file.writeUInt16BE(edge, frame + 5);
       file.writeUInt16BE(edge, frame + 7);
+      await expectRefusal(file, 413, limit);
+    },
+  );
+
+  test.each([
+    [400_000, 30, 'pixels on one side'],
+    [6000, 6000, '32.5 megapixels'],
+  ])(
+    'for an interlaced 16-bit PNG of %i by %i',
+    async (width, height, limit) => {
+      const image = canvas(8, 8).toColourspace('rgb16');
+      const file = await image.png({ progressive: true }).toBuffer();
+      const header = file.subarray(file.indexOf('IHDR'));
+      header.writeUInt32BE(width, 4);
+      header.writeUInt32BE(height, 8);
+      header.writeUInt32BE(crc32(header.subarray(0, 17)), 17);
       await expectRefusal(file, 413, limit);
     },
   );

@@ -2,7 +2,7 @@ import { PHOTOS } from '#domain/limits';
 import { SECOND_MS } from '#domain/units';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
 import { Refusal } from '../../platform/errors';
 
 /** JPEG, PNG, WebP and HEIF. No other parser, such as SVG's, sees an upload. */
@@ -14,6 +14,8 @@ const LONG_BOX_HEADER_BYTES = 16;
 const MEGAPIXEL = 1_000_000;
 /** Only a baseline JPEG is shrunk as it is read. The rest may unpack whole. */
 const MAX_UNPACKED_PIXELS = 65 * MEGAPIXEL;
+/** Rows are buffered by the hundred, so even a sliver can fill the memory. */
+const MAX_EDGE_PX = 32_000;
 const HEAVY_PIXELS = 13 * MEGAPIXEL;
 const TIMEOUT_SECONDS = 60;
 
@@ -42,26 +44,43 @@ export async function inspectUpload(upload: Buffer) {
   // Cameras write harmless oddities that count as warnings.
   const read = () =>
     sharp(upload, { limitInputPixels: false, failOn: 'error' });
-  const { width, height, format, isProgressive, compression } = await read()
-    .metadata()
-    .catch(refuseAsDamaged);
+  const header = await read().metadata().catch(refuseAsDamaged);
+  checkDimensions(header);
 
-  const isStreamed = format === 'jpeg' && !isProgressive;
-  const maxPixels = isStreamed ? PHOTOS.maxPixels : MAX_UNPACKED_PIXELS;
-  if (width * height > maxPixels) {
-    const limit = `${maxPixels / MEGAPIXEL} megapixels`;
-    throw refuse(413, 'too_large', `This photo has more than ${limit}.`);
-  }
-
+  const { width, height, compression } = header;
   const isHeic = compression === 'hevc';
   async function open(): Promise<Negative> {
-    if (isStreamed && Math.max(width, height) <= PHOTOS.longEdgePx) {
+    if (isStreamed(header) && Math.max(width, height) <= PHOTOS.longEdgePx) {
       return () => straighten(read());
     }
     return shrinkOnce(isHeic ? await unpackHeic(upload) : read());
   }
 
   return { isHeavy: isHeic || width * height > HEAVY_PIXELS, open };
+}
+
+const isStreamed = ({ format, isProgressive }: Metadata) =>
+  format === 'jpeg' && !isProgressive;
+
+function maxPixelsOf(header: Metadata): number {
+  if (isStreamed(header)) {
+    return PHOTOS.maxPixels;
+  }
+  const unpacksTo16Bits = header.isProgressive && header.depth === 'ushort';
+  return unpacksTo16Bits ? MAX_UNPACKED_PIXELS / 2 : MAX_UNPACKED_PIXELS;
+}
+
+function checkDimensions(header: Metadata) {
+  const { width, height } = header;
+  const maxPixels = maxPixelsOf(header);
+  const refuseOver = (limit: string) =>
+    refuse(413, 'too_large', `This photo has more than ${limit}.`);
+  if (width * height > maxPixels) {
+    throw refuseOver(`${maxPixels / MEGAPIXEL} megapixels`);
+  }
+  if (Math.max(width, height) > MAX_EDGE_PX) {
+    throw refuseOver(`${MAX_EDGE_PX} pixels on one side`);
+  }
 }
 
 const straighten = (image: Sharp) =>
