@@ -172,3 +172,24 @@ test('a double tap, a lost reply and a restart in mid-send give one sale', async
   await expectDetail(page);
   expect(await onlySaleOf(seller)).toMatchObject({ title: 'Second thoughts' });
 });
+
+test('a sale deleted before its lost reply is retried stays deleted, and is a draft again', async ({
+  seller,
+  openForm,
+}) => {
+  const page = await openForm();
+  await addPhotos(page, photoFiles(101));
+  await describeSale(page);
+  await loseReplies(page);
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Keep editing')).toBeVisible();
+  const { id } = await onlySaleOf(seller);
+  await seller.call('deleteSale', { params: { id } });
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(page.getByText('already posted, then deleted')).toBeVisible();
+  expect((await seller.call('listMySales')).results).toEqual([]);
+
+  await publish(page);
+  expect((await onlySaleOf(seller)).id).not.toBe(id);
+});

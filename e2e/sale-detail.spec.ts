@@ -75,6 +75,7 @@ test('a shared link follows its sale through the weekend by itself', async ({
 test('the detail paints from its card, stays put, and opens again offline', async ({
   server,
   openApp,
+  moveTime,
 }) => {
   const seller = await server.register();
   const sale = await postSale(seller, {
@@ -106,6 +107,13 @@ test('the detail paints from its card, stays put, and opens again offline', asyn
   await goOffline(page);
   await page.reload();
   await expectToRead(page, 'Offline', ADDRESS_LINE, 'Sample seller');
+
+  await moveTime(sale.dates[0].end);
+  await expectToRead(
+    page,
+    'This sale has ended',
+    'Sampleton, approximate area',
+  );
 });
 
 test('what a seller shares is plain text, and keeps the blur', async ({
