@@ -2,10 +2,8 @@ import Place from '@material-design-icons/svg/filled/place.svg';
 import Copy from '@material-design-icons/svg/outlined/content_copy.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hoursAt } from '#domain/sale-hours';
 import { exactPointOf } from '#domain/sale-state';
 import { addressOf, knownPointOf } from '#domain/trip';
-import { SECOND_MS } from '#domain/units';
 import { useFromNow, useNow } from '../../libs/clock/useNow';
 import {
   describeArea,
@@ -15,7 +13,7 @@ import {
 import { copyAddress } from '../../libs/sale/sharing';
 import { useSaleTravel } from '../../libs/sale/useSaleTravel';
 import { formatTravel } from '../../libs/utils/format.utils';
-import { deviceClockAt, formatTime } from '../../libs/utils/time.utils';
+import { arrivalLine } from '../../libs/utils/hours.utils';
 import type { ShownSale } from '../../types/sale.types';
 import { AppText } from '../AppText';
 import { FullBleed } from '../detail/FullBleed';
@@ -76,13 +74,10 @@ export function SalePlace({ sale, isOwn, action }: Props) {
 }
 
 function TravelLines({ sale }: { sale: ShownSale }) {
-  const { t } = useTranslation();
   const travel = useSaleTravel(sale);
   const driveSeconds = travel?.approximate ? undefined : travel?.durationS;
   const arrival = useFromNow(now =>
-    driveSeconds && hoursAt(sale, now).phase === 'open'
-      ? deviceClockAt(now + driveSeconds * SECOND_MS)
-      : null,
+    driveSeconds ? arrivalLine(sale, now, driveSeconds) : null,
   );
   if (!travel) {
     return null;
@@ -90,11 +85,7 @@ function TravelLines({ sale }: { sale: ShownSale }) {
   return (
     <>
       <AppText>{formatTravel(travel)}</AppText>
-      {arrival !== null && (
-        <AppText tone="soft">
-          {t('sale.where.arrival', { time: formatTime(arrival) })}
-        </AppText>
-      )}
+      {arrival !== null && <AppText tone="soft">{arrival}</AppText>}
     </>
   );
 }

@@ -10,7 +10,12 @@ import {
   wallClockAt,
 } from '#domain/wall-clock';
 import { phone } from '../../testing/phone';
-import { dayOfSaleLine, liveHoursLine, shortHoursLine } from './hours.utils';
+import {
+  arrivalLine,
+  dayOfSaleLine,
+  liveHoursLine,
+  shortHoursLine,
+} from './hours.utils';
 import { formatBlock } from './time.utils';
 
 const NEW_YORK = 'America/New_York';
@@ -98,6 +103,26 @@ test.each([
   expect(formatBlock(block)).toBe(`Sat, May 15, ${twelve}`);
   phone.system.uses24HourClock = true;
   expect(formatBlock(block)).toBe(`Sat, May 15, ${twentyFour}`);
+});
+
+test('a date never runs into the hour that follows it', () => {
+  const line = sale => liveHoursLine(sale, at('05-15T14:00')).text;
+  expect(line(saleOf(SATURDAY, ['05-22T08:00', '05-22T13:00']))).toBe(
+    'Closed · reopens Sat, May 22 at 8 AM',
+  );
+  expect(line(saleOf(['05-15T08:00', '05-22T13:00']))).toBe(
+    'Open now · until Sat, May 22 at 1 PM',
+  );
+});
+
+test("the time of arrival is on the sale's clock, while it is open", () => {
+  const line = time => arrivalLine(WEEKEND, at(time), 20 * 60);
+  expect(line('05-15T07:00')).toBeNull();
+  expect(line('05-15T12:30')).toBe('Leave now to arrive at 12:50 PM');
+  deviceZone = 'America/Chicago';
+  expect(line('05-15T12:30')).toBe(
+    'Leave now to arrive at 12:50 PM (New York time)',
+  );
 });
 
 test('days are counted as a shopper counts them', () => {

@@ -5,20 +5,22 @@ import {
   dayOfSale,
   hoursAt,
   lastDayOf,
+  saleClockAt,
   type Schedule,
 } from '#domain/sale-hours';
-import { HOUR_MS, MINUTE_MS } from '#domain/units';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#domain/units';
 import { dayOf } from '#domain/wall-clock';
 import { t } from '../i18n/i18n';
 import type { Tone } from '../theme/palettes';
 import {
+  deviceClockAt,
   formatClosingTime,
   formatHours,
   formatTime,
   formatWhen,
   isDeviceTime,
-  nameByCalendar,
   nameDay,
+  timeOnDay,
   todayAtSale,
 } from './time.utils';
 
@@ -53,12 +55,9 @@ const DESCRIPTIONS = {
     const today = todayAtSale(block.end, now);
     const lastDay = lastDayOf(block);
     const time = formatClosingTime(block);
-    return lastDay === today
-      ? t('sale.hours.openUntil', { time })
-      : t('sale.hours.openUntilDay', {
-          day: nameByCalendar(lastDay, today),
-          time,
-        });
+    return t('sale.hours.openUntil', {
+      time: lastDay === today ? time : timeOnDay(time, lastDay, today),
+    });
   },
 
   paused({ start }: DateBlock, now: number) {
@@ -66,7 +65,7 @@ const DESCRIPTIONS = {
     const time = formatTime(start);
     return dayOf(start) === today
       ? t('sale.hours.reopensAt', { time })
-      : t('sale.hours.reopensOn', { day: nameByCalendar(start, today), time });
+      : t('sale.hours.reopensOn', { time: timeOnDay(time, start, today) });
   },
 };
 
@@ -116,4 +115,18 @@ export function dayOfSaleLine(sale: Schedule, now: number): string | null {
   }
   const progress = dayOfSale(sale.dates, today);
   return progress.days > 1 ? t('sale.hours.dayOf', progress) : null;
+}
+
+/** "Leave now to arrive at 9:12 AM", on the same clock as the sale's hours. */
+export function arrivalLine(sale: Subject, now: number, driveSeconds: number) {
+  const hours = hoursAt(sale, now);
+  if (hours.phase !== 'open') {
+    return null;
+  }
+  const { end } = hours.block;
+  const arrival = now + driveSeconds * SECOND_MS;
+  const time = formatTime(
+    isDeviceTime(end) ? deviceClockAt(arrival) : saleClockAt(arrival, end),
+  );
+  return withZone(t('sale.where.arrival', { time }), end, sale.timeZone);
 }

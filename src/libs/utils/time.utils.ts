@@ -102,14 +102,17 @@ export function todayAtSale(saleTime: string, now: number): string | null {
 const daysUntil = (day: string, today: string | null) =>
   today === null ? Infinity : daysBetween(today, day);
 
-/** "Sat" within the coming days, otherwise "Sat, May 15". */
-export function nameByCalendar(day: string, today: string | null): string {
-  return daysUntil(day, today) <= DAYS_NAMED_BY_WEEKDAY
-    ? formatWeekday(day)
-    : formatDay(day);
+const isWithinTheWeek = (day: string, today: string | null) =>
+  daysUntil(day, today) <= DAYS_NAMED_BY_WEEKDAY;
+
+/** "Sun 9 AM" within the coming days, otherwise "Sat, May 22 at 9 AM". */
+export function timeOnDay(time: string, day: string, today: string | null) {
+  return isWithinTheWeek(day, today)
+    ? t('sale.time.onWeekday', { day: formatWeekday(day), time })
+    : t('sale.time.when', { day: formatDay(day), time });
 }
 
-/** The same, but with "today" and "tomorrow". */
+/** "today", "tomorrow", "Sat" or "Sat, May 15". */
 export function nameDay(day: string, today: string | null): string {
   switch (daysUntil(day, today)) {
     case 0:
@@ -117,7 +120,7 @@ export function nameDay(day: string, today: string | null): string {
     case 1:
       return t('sale.time.tomorrow');
     default:
-      return nameByCalendar(day, today);
+      return isWithinTheWeek(day, today) ? formatWeekday(day) : formatDay(day);
   }
 }
 
