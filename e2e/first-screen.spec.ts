@@ -51,3 +51,25 @@ test('a link that was cut short leads on to the Map', async ({ openApp }) => {
   await page.getByRole('button', { name: 'See sales nearby' }).click();
   await expect(page).toHaveURL('/map');
 });
+
+test('script is sent as the build compressed it', async ({
+  server,
+  request,
+}) => {
+  const { file } = JSON.parse(built('.vite/manifest.json').toString())[
+    'index.html'
+  ];
+  const fetchWith = encoding =>
+    request.get(`${server.url}/${file}`, {
+      headers: { 'accept-encoding': encoding },
+    });
+
+  const response = await fetchWith('gzip, br');
+  expect(response.headers()).toMatchObject({
+    'content-length': String(built(`${file}.br`).length),
+    'content-type': expect.stringContaining('javascript'),
+    'cache-control': expect.stringContaining('immutable'),
+  });
+  expect((await response.body()).equals(built(file))).toBe(true);
+  expect((await fetchWith('gzip')).headers()['content-encoding']).toBe('gzip');
+});

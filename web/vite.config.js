@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 import svgr from 'vite-plugin-svgr';
 
@@ -65,6 +66,7 @@ export default defineConfig(({ mode }) => ({
     svgr({ include: /@material-design-icons\/.*\.svg$/ }),
     worklets(),
     leanGestures(),
+    compression({ include: /^assets\/.*\.(js|css)$/, algorithms: ['brotli'] }),
     VitePWA({
       injectRegister: false,
       manifest: false,

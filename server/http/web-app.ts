@@ -1,12 +1,13 @@
 import express, { Router } from 'express';
+import servePrecompressed from 'express-static-gzip';
 import { join } from 'node:path';
 import { WEB_APP_FOLDER } from '../platform/package-files';
 
 /** The browser build. Any page that a browser navigates to is the app's. */
 export function serveWebApp(): Router {
-  const hashedFiles = express.static(join(WEB_APP_FOLDER, 'assets'), {
-    immutable: true,
-    maxAge: '1y',
+  const hashedFiles = servePrecompressed(join(WEB_APP_FOLDER, 'assets'), {
+    enableBrotli: true,
+    serveStatic: { immutable: true, maxAge: '1y' },
   });
   return Router()
     .use('/assets', hashedFiles)
