@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '#domain/api/parameters';
+import { chunk } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { notFound } from '../../platform/errors';
 import { newestFirst } from '../../platform/paging';
@@ -6,6 +7,9 @@ import type { ItemRow } from '../../platform/tables/items';
 import type { Viewer } from '../../policy/viewer';
 import { visibleTo } from '../../policy/visibility';
 import { termRowsOf } from './search/terms';
+
+/** Given many more at once, PostgreSQL reads every favorite. */
+const IDS_PER_DELETE = 100;
 
 export const CARD_COLUMNS = [
   'id',
@@ -90,9 +94,12 @@ export async function removeItems(
   db: Knex,
   which: { id: string } | { sellerId: string },
 ) {
-  await db('favorites')
-    .where({ targetType: 'item' })
-    .whereIn('targetId', db('items').where(which).select('id'))
-    .delete();
+  const ids = await db('items').where(which).pluck('id');
+  for (const batch of chunk(ids, IDS_PER_DELETE)) {
+    await db('favorites')
+      .where({ targetType: 'item' })
+      .whereIn('targetId', batch)
+      .delete();
+  }
   await db('items').where(which).delete();
 }

@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '#domain/api/parameters';
+import { sortBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { notFound } from '../../platform/errors';
 import { newestFirst } from '../../platform/paging';
@@ -27,19 +28,27 @@ export async function requireVisibleSeller(
   }
 }
 
-export function latestFollowedFirst(
+/** Pages first: for a join, PostgreSQL would read every user. */
+export async function latestFollowedFirst(
   db: Knex,
   viewer: Member,
   page: PageQuery,
 ): Promise<Page<UserRow>> {
-  const followed = findVisibleUsers(db, viewer)
-    .join('follows', 'follows.sellerId', 'users.id')
-    .select('users.*', { followedAt: 'follows.createdAt' })
-    .where('follows.followerId', viewer.id);
-  return newestFirst<UserRow & { followedAt: number }>(followed, page, {
-    columns: ['follows.createdAt', 'follows.sellerId'],
-    positionOf: seller => [seller.followedAt, seller.id],
+  const moderation = db('users')
+    .select('moderation')
+    .where('users.id', db.ref('sellerId'));
+  const follows = db('follows')
+    .where({ followerId: viewer.id })
+    .where(notBlocked(viewer, 'sellerId'))
+    .whereRaw('? is null', [moderation]);
+  const { results, next } = await newestFirst<FollowRow>(follows, page, {
+    columns: ['createdAt', 'sellerId'],
+    positionOf: follow => [follow.createdAt, follow.sellerId],
   });
+
+  const ids = results.map(follow => follow.sellerId);
+  const sellers = await db('users').whereIn('id', ids);
+  return { results: sortBy(sellers, [({ id }) => ids.indexOf(id)]), next };
 }
 
 export async function storeFollow(db: Knex, follow: FollowRow) {

@@ -21,6 +21,10 @@ export async function createAccountTables(db: Knex) {
     table.text('moderation');
     table.bigInteger('marksRevision').notNullable().defaultTo(0);
     instant(table, 'createdAt').notNullable();
+    // Every list leaves out the posts of these few.
+    table.index(['id'], 'users_moderated', {
+      predicate: db.whereNotNull('moderation'),
+    });
   });
 
   await db.schema.createTable('sessions', table => {
