@@ -29,6 +29,7 @@ test.each([
   (precision, isConfirmed) => {
     expect(pinAfterLookup(null, ADDRESS, answer(precision, 0))).toMatchObject({
       isConfirmed,
+      isApproximate: !isConfirmed,
     });
   },
 );
@@ -48,6 +49,12 @@ test('a changed address asks about the pin again, or takes it elsewhere', () => 
     lat: acrossTown.lat,
     placedBy: 'geocoder',
   });
+});
+
+test('an approximate pin does not follow the seller to the next town', () => {
+  const rough = { ...PLACED, isApproximate: true };
+  const nextTown = answer('postal', 20_000);
+  expect(pinAfterLookup(rough, OTHER_ADDRESS, nextTown).lat).toBe(nextTown.lat);
 });
 
 test('case, spacing and punctuation do not make another address', () => {

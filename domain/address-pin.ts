@@ -19,7 +19,7 @@ export interface Pin extends Point {
   address: string;
   placedBy: 'geocoder' | 'hand' | 'gps';
   isConfirmed: boolean;
-  /** It was confirmed with no street map to go by. */
+  /** It marks only the street or the area, so directions must not lead to it. */
   isApproximate?: boolean;
   locality?: Pick<Place, 'town' | 'timeZone'>;
 }
@@ -50,10 +50,18 @@ export function pinAfterLookup(
     if (marksAddress(pin, typed)) {
       return { ...pin, ...answer };
     }
-    if (metresBetween(pin, place) <= REACH_METRES[precision]) {
+    const isPlausible = metresBetween(pin, place) <= REACH_METRES[precision];
+    if (isPlausible && !pin.isApproximate) {
       return { ...pin, ...answer, isConfirmed: false };
     }
   }
-  const isConfirmed = precision === 'house' || precision === 'interpolated';
-  return { lat, lng, ...answer, placedBy: 'geocoder', isConfirmed };
+  const isAtHouse = precision === 'house' || precision === 'interpolated';
+  return {
+    lat,
+    lng,
+    ...answer,
+    placedBy: 'geocoder',
+    isConfirmed: isAtHouse,
+    isApproximate: !isAtHouse,
+  };
 }

@@ -81,6 +81,17 @@ test('a sale is posted with photos, hours and a blurred address', async () => {
   });
 });
 
+test('a rough pin that is confirmed where it lies is approximate', async () => {
+  const app = await openForm();
+  await fillIn(app, {});
+  await app.type('Street address', '9 Unmapped Way');
+  await app.tap('Confirm pin');
+  await app.tap('Publish');
+
+  await app.screen.findByRole('heading', { name: TITLE });
+  expect(await postedSale()).toMatchObject({ pinApproximate: true });
+});
+
 test('a sale written offline outlives a restart, and is posted once', async () => {
   const offline = await openForm();
   phone.network.goOffline();

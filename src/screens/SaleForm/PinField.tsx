@@ -22,6 +22,8 @@ import type { AddressLookup } from '../../libs/posting/useAddressLookup';
 import { locate } from '../../services/location.service';
 import { useHasStreets } from './useHasStreets';
 
+type Placement = Point & Pick<Pin, 'placedBy' | 'isApproximate'>;
+
 interface Props extends AddressLookup {
   form: UseFormReturn<SaleValues>;
 }
@@ -37,20 +39,23 @@ export const PinField = memo(function PinOnMap({
   const [isLocating, setIsLocating] = useState(false);
   const pin = useWatch({ control: form.control, name: 'pin' });
 
-  function confirm({ lat, lng }: Point, placedBy: Pin['placedBy']) {
+  function confirm({ lat, lng, placedBy, isApproximate }: Placement) {
     const latest = form.getValues();
     form.setValue('pin', {
       lat,
       lng,
       placedBy,
+      isApproximate,
       address: addressKey(latest),
       isConfirmed: true,
-      isApproximate: placedBy !== 'gps' && !hasStreets({ lat, lng }),
       locality: marksAddress(latest.pin, latest)
         ? latest.pin?.locality
         : undefined,
     });
   }
+
+  const moveTo = (point: Point) =>
+    confirm({ ...point, placedBy: 'hand', isApproximate: !hasStreets(point) });
 
   async function pinHere() {
     setIsLocating(true);
@@ -63,15 +68,13 @@ export const PinField = memo(function PinOnMap({
     } else if (fix.accuracyM > MAX_PIN_ACCURACY_M) {
       showToast(t('posting.where.roughLocation'));
     } else {
-      confirm(fix.point, 'gps');
+      confirm({ ...fix.point, placedBy: 'gps', isApproximate: false });
     }
   }
 
   return (
     <FieldAnchor name="pin" style={styles.field}>
-      {pin && !isPinOutdated && (
-        <PinPicker point={pin} onChange={point => confirm(point, 'hand')} />
-      )}
+      {pin && !isPinOutdated && <PinPicker point={pin} onChange={moveTo} />}
       {pin && status === 'settled' && (
         <FieldNote
           hint={t(`posting.where.${remarkOn(pin, hasStreets(pin))}`)}
@@ -83,7 +86,7 @@ export const PinField = memo(function PinOnMap({
           message={t(`posting.where.${doubtAbout(pin, hasStreets(pin))}`)}
           action={{
             label: t('posting.where.confirm'),
-            onPress: () => confirm(pin, pin.placedBy),
+            onPress: () => confirm(pin),
           }}
         />
       )}

@@ -54,6 +54,7 @@ export const posting = {
     'no-camera': 'This device has no camera that the app can use.',
     failed: 'Those photos couldn’t be opened. Try again.',
     tooLarge: '{{name}} is larger than {{megabytes}} MB.',
+    tooManyPixels: '{{name}} has too many pixels.',
     unreadable: '{{name}} couldn’t be read as a photo.',
     noRoom_one: 'There was no room for the last photo.',
     noRoom_other: 'There was no room for the last {{count}} photos.',
@@ -159,7 +160,7 @@ export const posting = {
     found: 'Is this your house? Drag the pin if not.',
     placed: 'Your sale is pinned.',
     approximate:
-      'There is no street map here, so directions will use the address that you typed.',
+      'The pin is approximate, so directions will use the address that you typed.',
     unsure:
       'We couldn’t find the exact house. Move the pin onto it, or confirm it as it is.',
     unsureWithoutMap:
@@ -245,6 +246,8 @@ export const posting = {
     blur: {
       action: 'Blur the address again',
       done: 'Your address is blurred again.',
+      stillInText:
+        'The pin is blurred, but your title or notes still give the address. Edit the sale to take it out.',
     },
     end: {
       action: 'End sale',
