@@ -88,6 +88,13 @@ test('a late 401 for an earlier session is not reported', async () => {
   stop();
 });
 
+test("an account's reply that comes after signing out counts as lost", async () => {
+  answerWith(200, JSON.stringify({ street: '16 Acorn Street' }));
+  const late = callApi(salesApi.createSale, { body: {} });
+  setApiToken(undefined);
+  await expect(late).rejects.toMatchObject({ isOffline: true });
+});
+
 test('only a reply that cannot have been cached tells the time', async () => {
   const listener = jest.fn();
   const stop = onClockReading(listener);

@@ -102,7 +102,8 @@ async function exchange<Call extends Endpoint>(
   });
   if (reply) {
     readClock(reply, sentAt);
-    if (isSuccess(endpoint, reply)) {
+    const isForAnother = token !== sessionToken && givesOwnData(endpoint);
+    if (isSuccess(endpoint, reply) && !isForAnother) {
       return reply.data;
     }
   }
@@ -112,6 +113,10 @@ async function exchange<Call extends Endpoint>(
   }
   throw error;
 }
+
+/** Such a reply counts as lost if it outlives its session: no one inherits it. */
+const givesOwnData = ({ access, response }: Endpoint) =>
+  access !== 'anyone' && response !== undefined;
 
 async function replyTo(request: AxiosRequestConfig) {
   try {
