@@ -1,5 +1,6 @@
 import {
   changeSale,
+  HOME_ADDRESS,
   morningOf,
   postSale,
   readSale,
@@ -68,6 +69,19 @@ test('an edit in mid-sale changes only what was edited', async ({
     dates: sale.dates,
     photos: sale.photos,
   });
+});
+
+test('blurring again points out an address in the title', async ({
+  seller,
+  openApp,
+}) => {
+  const sale = await postSale(seller, {
+    title: `Sale at ${HOME_ADDRESS.street}`,
+    addressBlurred: false,
+  });
+  const page = await openApp({ path: `/sale/${sale.id}`, user: seller });
+  await tap(page, 'More', 'Blur the address again');
+  await expect(page.getByText('still give the address')).toBeVisible();
 });
 
 test('the seller reveals, ends, posts again and deletes', async ({

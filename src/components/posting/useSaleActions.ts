@@ -14,6 +14,7 @@ import { rainPlans } from '#domain/rain-plans';
 import type { SaleCard } from '#domain/sale';
 import type { SaleChanges } from '#domain/sale-input';
 import { hasEnded } from '#domain/sale-state';
+import { mentionsAddress } from '#domain/street';
 import { useNow } from '../../libs/clock/useNow';
 import { askToConfirm } from '../../libs/feedback/confirm';
 import { showToast } from '../../libs/feedback/toast';
@@ -25,6 +26,13 @@ import { useUser } from '../../libs/session/session';
 import { describeError } from '../../libs/utils/error.utils';
 import type { MenuAction } from '../ActionMenu';
 import type { IconSource } from '../Icon';
+
+function describeBlurring({ title, pricingNotes, street = '' }: SaleCard) {
+  const isInText = [title, pricingNotes].some(text =>
+    mentionsAddress(text, street),
+  );
+  return t(`posting.own.blur.${isInText ? 'stillInText' : 'done'}`);
+}
 
 /** What a seller can do to their own sale. What is not possible now is absent. */
 export function useSaleActions(sale: SaleCard, onDeleted?: () => void) {
@@ -104,7 +112,7 @@ export function useSaleActions(sale: SaleCard, onDeleted?: () => void) {
         icon: Blur,
         label: t('posting.own.blur.action'),
         onPress: () =>
-          run(change({ addressBlurred: true }), t('posting.own.blur.done')),
+          run(change({ addressBlurred: true }), describeBlurring(sale)),
       },
     postAgain: mayPost &&
       !isDraft &&
