@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   error?: string;
   hint?: string;
+  /** The field is too narrow for its `FieldNote`, which its parent places. */
+  withoutNote?: boolean;
   /** Shows a counter. Typing past it is left to validation, never cut off. */
   maxCharacters?: number;
   /** An icon button inside the field's right edge. */
@@ -30,6 +32,7 @@ export function TextField({
   label,
   error,
   hint,
+  withoutNote,
   maxCharacters,
   accessory,
   style,
@@ -63,7 +66,7 @@ export function TextField({
         />
         {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
       </View>
-      <FieldNote error={error} hint={hint} />
+      {!withoutNote && <FieldNote error={error} hint={hint} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import Place from '@material-design-icons/svg/outlined/place.svg';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FieldNote } from '../../components/FieldNote';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
@@ -15,13 +16,14 @@ export const AddressFields = formPart(
     // With larger text, the street moves to a line of its own.
     const { fontScale } = useWindowDimensions();
     return (
-      <View>
+      <View style={styles.fields}>
         <View style={styles.row}>
           <FieldAnchor
             name="postalCode"
             style={[styles.postalCode, { flexBasis: 100 * fontScale }]}
           >
             <FormTextField
+              withoutNote
               control={form.control}
               name="postalCode"
               label={t('posting.where.postalCode')}
@@ -52,6 +54,7 @@ export const AddressFields = formPart(
             />
           </FieldAnchor>
         </View>
+        <FieldNote error={errors.postalCode} />
         {suggestions.map(street => (
           <ListRow
             key={street}
@@ -67,6 +70,7 @@ export const AddressFields = formPart(
 );
 
 const styles = StyleSheet.create({
+  fields: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   postalCode: { flexGrow: 1 },
   street: { flexGrow: 4 },
