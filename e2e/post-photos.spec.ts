@@ -2,6 +2,7 @@ import { PHOTOS } from '#domain/limits';
 import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
 import {
+  claimingSize,
   downloadPhoto,
   lookAlike,
   metadataIn,
@@ -56,9 +57,25 @@ test('photos are picked, dropped and pasted, refused alone, and reordered', asyn
     buffer: Buffer.alloc(PHOTOS.maxBytes + 1),
   };
   const notes = { ...first, name: 'notes.jpg', buffer: Buffer.from('A lamp') };
-  await addPhotos(page, [first, huge, notes, second]);
+  const png = await sharp(first.buffer).png().toBuffer();
+  const vast = {
+    name: 'vast.png',
+    mimeType: 'image/png',
+    buffer: claimingSize(png, 20_000, 20_000),
+  };
+  const cut = {
+    ...first,
+    name: 'cut.jpg',
+    buffer: (await makePhoto({ width: 1000 })).subarray(0, -100),
+  };
+  await addPhotos(page, [first, huge, notes, vast, cut, second]);
   await expect(page.getByRole('alert')).toHaveText(
-    'huge.jpg is larger than 8 MB. notes.jpg couldn’t be read as a photo.',
+    [
+      'huge.jpg is larger than 8 MB.',
+      'notes.jpg couldn’t be read as a photo.',
+      'vast.png has too many pixels.',
+      'cut.jpg couldn’t be read as a photo.',
+    ].join(' '),
   );
 
   for (const [type, width] of Object.entries({ drop: 103, paste: 104 })) {

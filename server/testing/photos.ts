@@ -2,6 +2,7 @@ import { photoUrlAt } from '#domain/photo';
 import { meanBy, range } from 'es-toolkit';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { packagePath } from '../platform/package-files';
 
@@ -22,6 +23,15 @@ export const fetchPhoto = (server, url, size = 'full') =>
 export async function downloadPhoto(server, url, size = 'full') {
   const response = await fetchPhoto(server, url, size);
   return Buffer.from(await response.arrayBuffer());
+}
+
+/** Rewrites the size in a PNG's header, leaving its pixels as they are. */
+export function claimingSize(png, width, height) {
+  const header = png.subarray(png.indexOf('IHDR'));
+  header.writeUInt32BE(width, 4);
+  header.writeUInt32BE(height, 8);
+  header.writeUInt32BE(crc32(header.subarray(0, 17)), 17);
+  return png;
 }
 
 /** The kinds of metadata that a picture carries. */

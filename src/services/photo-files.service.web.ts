@@ -15,7 +15,21 @@ const HEIC_SIGNATURE = /^ftyp(hei[cxms]|hev[cx]|mif1|msf1)$/;
 const store = createStore('yard-sale-photos', 'photos');
 const objectUrls = new Map<string, string>();
 
+/** An image that is never drawn is read only as far as its header. */
+async function countPixels(file: File): Promise<number> {
+  const image = new Image();
+  await new Promise(resolve => {
+    image.onload = image.onerror = resolve;
+    image.src = URL.createObjectURL(file);
+  });
+  URL.revokeObjectURL(image.src);
+  return image.naturalWidth * image.naturalHeight;
+}
+
 async function shrink(file: File): Promise<Blob> {
+  if ((await countPixels(file)) > PHOTOS.maxPixels) {
+    throw new RangeError('The photo has too many pixels');
+  }
   const picture = await createImageBitmap(file);
   const longEdge = Math.max(picture.width, picture.height);
   const scale = Math.min(1, PHOTOS.longEdgePx / longEdge);

@@ -1,11 +1,11 @@
 import { PHOTOS } from '#domain/limits';
 import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
-import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
+  claimingSize,
   downloadPhoto,
   fetchPhoto,
   lookAlike,
@@ -224,11 +224,8 @@ describe('a refusal names the photo and the cause', () => {
     'for an interlaced 16-bit PNG of %i by %i',
     async (width, height, limit) => {
       const image = canvas(8, 8).toColourspace('rgb16');
-      const file = await image.png({ progressive: true }).toBuffer();
-      const header = file.subarray(file.indexOf('IHDR'));
-      header.writeUInt32BE(width, 4);
-      header.writeUInt32BE(height, 8);
-      header.writeUInt32BE(crc32(header.subarray(0, 17)), 17);
+      const png = await image.png({ progressive: true }).toBuffer();
+      const file = claimingSize(png, width, height);
       await expectRefusal(file, 413, limit);
     },
   );

@@ -53,8 +53,10 @@ export async function keepPhotos(
     try {
       onKept(await keepPhoto(photo));
       room -= 1;
-    } catch {
-      refusals.push(t('posting.picker.unreadable', { name }));
+    } catch (error) {
+      const cause =
+        error instanceof RangeError ? 'tooManyPixels' : 'unreadable';
+      refusals.push(t(`posting.picker.${cause}`, { name }));
     }
   }
   return refusals;
