@@ -9,8 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>Yard Sale</title>
     <link rel="icon" type="image/svg+xml" href="/favicon.svg" />
-    <link rel="stylesheet" href="./page.css" />
-    <script type="module" src="./main.tsx"></script>
+    <link rel="stylesheet" href="/page.css" />
+    <script type="module" src="/main.tsx"></script>
   </head>
   <body>
     <main id="root"></main>

@@ -21,14 +21,16 @@ const moduleTypes = { '.js': 'jsx' };
 const SCREEN_PATH =
   '/((map|listings|post|saved|inbox|welcome|sign-in|reset-password|sale|item|thread|profile|seller|report|admin|privacy)(/[\\w-]*)*)?(\\?|$)';
 
-const DEV_SERVER_PATH = '/(@|node_modules/|main.tsx|page.css|favicon.svg)';
+const DEV_SERVER_PATH = '/(@|node_modules/|[\\w-]+\\.(tsx?|css|svg))';
+
+const DRAWER_LIBRARY = /@gorhom\/bottom-sheet/;
 
 /** Without this transform Reanimated's animations silently do nothing. */
-const worklets = () => ({
+const worklets = (...include) => ({
   name: 'worklets',
   transform: {
     filter: {
-      id: { include: [`${fromRoot('src')}/**`, /@gorhom\/bottom-sheet/] },
+      id: { include },
       code: /react-native-reanimated|['"]worklet['"]/,
     },
     handler: (code, id) =>
@@ -64,7 +66,7 @@ export default defineConfig(({ mode }) => ({
   oxc: { jsx: { runtime: 'automatic' } },
   plugins: [
     svgr({ include: /@material-design-icons\/.*\.svg$/ }),
-    worklets(),
+    worklets(`${fromRoot('src')}/**`, DRAWER_LIBRARY),
     leanGestures(),
     compression({ include: /^assets\/.*\.(js|css)$/, algorithms: ['brotli'] }),
     VitePWA({
@@ -105,10 +107,12 @@ export default defineConfig(({ mode }) => ({
     },
   },
   optimizeDeps: {
+    // Imported by the icons, which the scan does not read.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes,
       resolve: { extensions },
-      plugins: [worklets()],
+      plugins: [worklets(DRAWER_LIBRARY)],
     },
   },
 }));

@@ -37,7 +37,7 @@ export function useBlurAreas(
     void map.getSource<GeoJSONSource>(SOURCE)?.setData(data);
 
     return map.on('style.load', () => {
-      map.addSource(SOURCE, { type: 'geojson', data });
+      map.addSource(SOURCE, { type: 'geojson', data, tolerance: 0 });
       map.addLayer({
         id: 'blur-fill',
         type: 'fill',

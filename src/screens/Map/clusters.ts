@@ -21,7 +21,7 @@ export interface Spot extends Point {
   splits: boolean;
 }
 
-export type SpotFinder = (view: Pick<Viewport, 'bounds' | 'zoom'>) => Spot[];
+type SpotFinder = (view: Pick<Viewport, 'bounds' | 'zoom'>) => Spot[];
 
 /** A cluster may carry a tag, and a blurred sale has its circle. */
 const mountedFor = ({ pins }: Spot) =>
