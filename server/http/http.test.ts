@@ -119,6 +119,16 @@ test('a browser gets the app, allowed to reach no other host', async () => {
   expect(response.headers.get('content-security-policy')).not.toContain('http');
 });
 
+test.each(['/map', '/item/1', '/seller/1'])(
+  'a link to %s is alive to a client that is no browser',
+  async path => {
+    const response = await fetch(server.url + path);
+
+    expect(response.status).toBe(200);
+    expect(await response.text()).toContain('id="root"');
+  },
+);
+
 test('a flood is refused, whatever address it claims to come from', async () => {
   const strict = await startTestServer({
     env: { RATE_LIMIT_FACTOR: '0.0002' },
