@@ -1,11 +1,15 @@
 import type { Knex } from 'knex';
-import type { Identity } from './viewer';
+import type { GUEST } from './viewer';
 
 /** A condition to pass to `.where()`, so that paging sees only what is shown. */
 type Scope = (query: Knex.QueryBuilder) => void;
 
+/** An id, or a column of them, to judge each row for a viewer of its own. */
+type UserId = string | Knex.Raw;
+type Onlooker = { kind: 'member'; id: UserId } | typeof GUEST;
+
 /** Selects, as `id`, everyone on the other side of a block from the user. */
-export function selectBlockedIds(query: Knex.QueryBuilder, userId: string) {
+export function selectBlockedIds(query: Knex.QueryBuilder, userId: UserId) {
   return query
     .select({ id: 'blockedId' })
     .from('blocks')
@@ -19,7 +23,7 @@ export function selectBlockedIds(query: Knex.QueryBuilder, userId: string) {
 }
 
 /** Rows whose user, in `userColumn`, has no block with the viewer either way. */
-export function notBlocked(viewer: Identity, userColumn: string): Scope {
+export function notBlocked(viewer: Onlooker, userColumn: string): Scope {
   return query => {
     if (viewer.kind === 'member') {
       query.whereNotIn(userColumn, ids => selectBlockedIds(ids, viewer.id));
@@ -43,7 +47,7 @@ export function shownToPublic(table: 'sales' | 'items'): Scope {
 }
 
 /** The posts that the viewer may read: public ones, and all of their own. */
-export function visibleTo(viewer: Identity, table: 'sales' | 'items'): Scope {
+export function visibleTo(viewer: Onlooker, table: 'sales' | 'items'): Scope {
   const sellerColumn = `${table}.sellerId`;
   return query => {
     query.where(shownToPublic(table)).where(notBlocked(viewer, sellerColumn));

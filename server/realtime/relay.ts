@@ -1,8 +1,9 @@
 import type { ServerFrame } from '#domain/api/socket';
+import { once } from 'es-toolkit';
 import { toMessage } from '../features/messaging/message.view';
 import { findMessage } from '../features/messaging/messages.store';
 import { continueBroadcast } from '../features/notifications/broadcasts';
-import { findNotification } from '../features/notifications/notifications.store';
+import { findNotifications } from '../features/notifications/notifications.store';
 import type { Context } from '../platform/context';
 import type { EventOf, LiveEvent } from '../platform/events/live-event';
 import type { Member } from '../policy/viewer';
@@ -47,13 +48,18 @@ function relayNotifications(
   hub: Hub,
   { type, idsByUser }: EventOf<'notification:new' | 'notification:updated'>,
 ) {
-  async function framesOf(reader: Member, id: string) {
-    const notification = await findNotification(hub.context.db, reader, id);
+  const idsOfOnline = Object.entries(idsByUser)
+    .filter(([userId]) => hub.of(userId).length > 0)
+    .map(([, id]) => id);
+  const findAll = once(() => findNotifications(hub.context.db, idsOfOnline));
+
+  async function framesOf(reader: Member) {
+    const notification = (await findAll()).find(
+      ({ userId }) => userId === reader.id,
+    );
     return notification ? [{ type, notification }] : [];
   }
-  const pushes = Object.entries(idsByUser).flatMap(([userId, id]) =>
-    hub.of(userId).map(to => to.push(reader => framesOf(reader, id))),
-  );
+  const pushes = hub.of(...Object.keys(idsByUser)).map(to => to.push(framesOf));
   return Promise.all(pushes);
 }
 

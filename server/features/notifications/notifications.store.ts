@@ -2,15 +2,12 @@ import type { Page, PageQuery } from '#domain/api/parameters';
 import { toTimestamp } from '#domain/fields';
 import type { AppNotification } from '#domain/notification';
 import type { Knex } from 'knex';
-import { hotQueryByIds } from '../../platform/database/hot-query';
 import { newestFirst } from '../../platform/paging';
 import type { News, NotificationRow } from '../../platform/tables/messaging';
 import type { Member } from '../../policy/viewer';
 import { notBlocked, visibleTo } from '../../policy/visibility';
 
 type ShownRow = Omit<AppNotification, 'createdAt'> & { createdAt: number };
-
-type Reader = Pick<Member, 'kind' | 'id'>;
 
 const OWN_COLUMNS = [
   'id',
@@ -23,36 +20,38 @@ const OWN_COLUMNS = [
   'createdAt',
 ].map(column => `notifications.${column}`);
 
-/** Null unless the notification opens a post that the viewer may read. */
-function postTitle(db: Knex, viewer: Reader): Knex.Raw {
+const recipientOfRow = (db: Knex) =>
+  ({ kind: 'member', id: db.ref('notifications.userId') }) as const;
+
+/** Null unless the notification opens a post that its recipient may read. */
+function postTitle(db: Knex): Knex.Raw {
   const titleIn = (table: 'sales' | 'items') =>
     db(table)
       .select('title')
       .where(`${table}.id`, db.ref('notifications.refId'))
       .where(`${table}.sellerId`, db.ref('notifications.actorId'))
-      .where(visibleTo(viewer, table));
+      .where(visibleTo(recipientOfRow(db), table));
   return db.raw('coalesce(?, ?)', [titleIn('sales'), titleIn('items')]);
 }
 
-/** Leaves out news of people and posts that the viewer can no longer see. */
-function shownTo(db: Knex, viewer: Reader) {
+/** Leaves out news of people and posts that its recipient can no longer see. */
+function shown(db: Knex) {
   return db('notifications')
     .join({ actor: 'users' }, 'actor.id', 'notifications.actorId')
-    .where('notifications.userId', viewer.id)
-    .where(notBlocked(viewer, 'actor.id'))
+    .where(notBlocked(recipientOfRow(db), 'actor.id'))
     .where(ref =>
       ref
         .where('refType', 'thread')
-        .orWhereRaw('? is not null', [postTitle(db, viewer)])
+        .orWhereRaw('? is not null', [postTitle(db)])
         .orWhere({ refType: 'seller', 'actor.moderation': null })
-        .orWhere({ refType: 'seller', 'actor.id': viewer.id }),
+        .orWhere({ refType: 'seller', 'actor.id': recipientOfRow(db).id }),
     );
 }
 
-function selectShown(db: Knex, viewer: Reader) {
-  return shownTo(db, viewer)
+function selectShown(db: Knex) {
+  return shown(db)
     .select(OWN_COLUMNS)
-    .select({ actorName: 'actor.displayName', title: postTitle(db, viewer) });
+    .select({ actorName: 'actor.displayName', title: postTitle(db) });
 }
 
 const toNotification = (row: ShownRow): AppNotification => ({
@@ -65,25 +64,25 @@ export async function listNotifications(
   viewer: Member,
   query: PageQuery,
 ): Promise<Page<AppNotification>> {
-  const page = await newestFirst<ShownRow>(selectShown(db, viewer), query, {
+  const own = selectShown(db).where('notifications.userId', viewer.id);
+  const page = await newestFirst<ShownRow>(own, query, {
     columns: ['notifications.createdAt', 'notifications.id'],
     positionOf: row => [row.createdAt, row.id],
   });
   return { ...page, results: page.results.map(toNotification) };
 }
 
-const findShown = hotQueryByIds<ShownRow>('notification', (db, userId, id) =>
-  selectShown(db, { kind: 'member', id: userId }).where('notifications.id', id),
-);
-
-export async function findNotification(db: Knex, viewer: Member, id: string) {
-  const [row] = await findShown(db, viewer.id, id);
-  return row && toNotification(row);
+export async function findNotifications(db: Knex, ids: string[]) {
+  const rows: ShownRow[] = await selectShown(db).whereIn(
+    'notifications.id',
+    ids,
+  );
+  return rows.map(toNotification);
 }
 
 export async function countUnreadNotifications(db: Knex, viewer: Member) {
-  const [counts] = await shownTo(db, viewer)
-    .where('read', false)
+  const [counts] = await shown(db)
+    .where({ 'notifications.userId': viewer.id, read: false })
     .count({ unread: '*' });
   return Number(counts?.unread);
 }

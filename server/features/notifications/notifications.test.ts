@@ -62,6 +62,17 @@ describe('new posts', () => {
     expect(await notificationsOf(shopper)).toEqual([notification]);
   });
 
+  test('followers who are online each hear their own', async () => {
+    const other = await registerOnline(server);
+    await follow(other);
+    await postItem(seller);
+
+    for (const follower of [shopper, other]) {
+      const { notification } = await follower.socket.next('notification:new');
+      expect(await notificationsOf(follower)).toEqual([notification]);
+    }
+  });
+
   test('later posts within the hour are combined, silently', async () => {
     await postSale(seller);
     await shopper.socket.next('notification:new');
