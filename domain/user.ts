@@ -60,6 +60,7 @@ export const userSchema = publicUserSchema.extend({
   ...notificationSwitches,
   role: z.enum(['user', 'admin']),
   status: z.enum(['active', 'suspended']),
+  postsHidden: z.boolean().describe('By a hold on the account, or a moderator'),
 });
 
 export const profileChangesSchema = z

@@ -1,4 +1,4 @@
-import { registerModerator } from '../server/testing/chat';
+import { registerModerator, report, rule } from '../server/testing/chat';
 import { postItem } from '../server/testing/items';
 import { openSocket } from '../server/testing/socket';
 import { TOWN_CENTRE } from '../server/testing/town';
@@ -79,4 +79,20 @@ test('a reported message reaches a moderator, who rules on it and undoes that', 
   await button(card, 'Show again').click();
   await expect(reporter.getByText('Wire a deposit')).toBeVisible();
   expect((await seller.call('getMe')).status).toBe('active');
+});
+
+test('a seller whose posts are hidden is told so until they are shown again', async ({
+  server,
+  openApp,
+}) => {
+  const { seller, buyer } = await startConversation(server);
+  const moderator = await registerModerator(server);
+  const filed = await report(buyer, 'user', seller);
+  const page = await openApp({ user: seller, path: '/inbox' });
+  const notice = page.getByText('Others can’t see your posts');
+
+  await rule(moderator, filed, 'hide');
+  await expect(notice).toBeVisible();
+  await rule(moderator, filed, 'unhide');
+  await expect(notice).toBeHidden();
 });

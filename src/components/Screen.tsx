@@ -9,7 +9,7 @@ import { useOnline } from '../libs/hooks/useOnline';
 import { useUser } from '../libs/session/session';
 import { COLUMN_WIDTH } from '../libs/theme/measures';
 import { themedStyles } from '../libs/theme/theme';
-import { SuspendedNotice } from './account/SuspendedNotice';
+import { StandingNotice } from './account/StandingNotice';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props {
@@ -46,7 +46,7 @@ export function Screen({ header, wide, underStatusBar, children }: Props) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {isOffline && <OfflineBanner />}
-        <SuspendedNotice />
+        <StandingNotice />
         <View style={[styles.fill, !wide && styles.column]}>
           <SafeAreaInsetsContext value={insetsLeft}>
             {children}

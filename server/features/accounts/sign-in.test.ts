@@ -44,6 +44,7 @@ describe('registering', () => {
       pushEnabled: true,
       notifyMessages: true,
       hasPassword: true,
+      postsHidden: false,
     });
     expect(await apiClient(server.url, token).call('getMe')).toEqual(user);
   });

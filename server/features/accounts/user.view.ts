@@ -26,5 +26,6 @@ export function toOwnUser(user: UserRow): User {
       'status',
     ]),
     hasPassword: user.passwordHash !== null,
+    postsHidden: user.moderation !== null,
   };
 }

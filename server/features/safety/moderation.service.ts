@@ -54,6 +54,7 @@ async function announceTarget(context: Context, report: ReportRow) {
     await bus.publish(db, { type: 'visibility:changed', userIds });
   } else if (targetType === 'user') {
     await announceSalesOf(context, targetId);
+    await bus.publish(db, { type: 'account:changed', userId: targetId });
   }
 }
 

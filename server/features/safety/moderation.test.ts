@@ -146,7 +146,7 @@ describe('a hold by three reporters', () => {
     expect(await isOnMap()).toBe(false);
   });
 
-  test('on a user hides their posts', async () => {
+  test('on a user hides their posts, and tells them so', async () => {
     const item = await postItem(seller, { title: 'Suspicious bicycle' });
     const [filed] = await reportByAll('user', seller);
     expect(await isOnMap()).toBe(false);
@@ -154,8 +154,11 @@ describe('a hold by three reporters', () => {
     expect(await notificationsOf(seller)).toMatchObject([
       { type: 'content_hidden', refType: 'seller' },
     ]);
+    await seller.socket.next('account:changed');
+    expect((await seller.call('getMe')).postsHidden).toBe(true);
 
     await rule(moderator, filed, 'dismiss');
+    expect((await seller.call('getMe')).postsHidden).toBe(false);
     expect(await isOnMap()).toBe(true);
     expect(await nearbyItemTitles(server.guest)).toContain(item.title);
   });

@@ -28,7 +28,7 @@ export type LiveEvent =
   /** A block or a ruling changed what these users may see. */
   | { type: 'visibility:changed'; userIds: string[] }
   | { type: 'reports:changed' }
-  /** Some of the user's sessions ended, or their role or status changed. */
+  /** Some of the user's sessions ended, or their role or standing changed. */
   | { type: 'account:changed'; userId: string }
   /** Raised in a process that was cut off and may have missed events. */
   | { type: 'bus:resumed' };

@@ -1,7 +1,10 @@
 import type { User } from '#domain/user';
 import type { Moderation } from './safety';
 
-export interface UserRow extends Omit<User, 'createdAt' | 'hasPassword'> {
+export interface UserRow extends Omit<
+  User,
+  'createdAt' | 'hasPassword' | 'postsHidden'
+> {
   passwordHash: string | null;
   googleSubject: string | null;
   moderation: Moderation;

@@ -1,4 +1,5 @@
 export const safety = {
+  postsHidden: 'Your account was reported. Others can’t see your posts.',
   block: {
     action: 'Block',
     question: 'Block {{name}}?',

@@ -4,16 +4,19 @@ import { StyleSheet } from 'react-native';
 import { useUser } from '../../libs/session/session';
 import { Banner } from '../Banner';
 
-export function SuspendedNotice() {
+/** Says so for as long as the account is suspended or its posts are hidden. */
+export function StandingNotice() {
   const { t } = useTranslation();
-  if (useUser()?.status !== 'suspended') {
+  const user = useUser();
+  const isSuspended = user?.status === 'suspended';
+  if (!isSuspended && !user?.postsHidden) {
     return null;
   }
   return (
     <Banner
       kind="notice"
       icon={Lock}
-      message={t('account.suspended')}
+      message={t(isSuspended ? 'account.suspended' : 'safety.postsHidden')}
       style={styles.edgeToEdge}
     />
   );
