@@ -22,6 +22,7 @@ import { currentLiveSales } from './live-sales';
 
 /** In a city a page lies close by, so the search starts small and widens. */
 const FIRST_STEP_M = 1250;
+const WIDENING = { margin: 1.15, max: 3 };
 const BEFORE_ALL: Position = [-1, ''];
 
 interface Found {
@@ -31,6 +32,12 @@ interface Found {
 
 const nearestFirst = (a: Found, b: Found) =>
   a.metres - b.metres || (a.sale.id < b.sale.id ? -1 : 1);
+
+/** Far enough to find the rest, if they lie as close together as those found. */
+function widen(step: number, shareFound: number): number {
+  const factor = WIDENING.margin / Math.sqrt(shareFound);
+  return Math.ceil(step * Math.min(factor, WIDENING.max));
+}
 
 function matcherFor(search: SaleSearch, marks: ViewerMarks, now: number) {
   const { category = [], date, onlyNew } = search;
@@ -60,7 +67,8 @@ async function findNearest(
   const matches = matcherFor(search, marks, context.clock.now());
   const radiusM = search.radius * METRES_PER_KM;
 
-  for (let step = FIRST_STEP_M; ; step *= 2) {
+  let step = FIRST_STEP_M;
+  for (;;) {
     const reach = Math.min(Math.max(afterMetres, 0) + step, radiusM);
     const found: Found[] = [];
     liveSales.forEachWithin(search, reach, (sale, distance) => {
@@ -74,6 +82,7 @@ async function findNearest(
     if (found.length >= count || reach === radiusM) {
       return found.sort(nearestFirst);
     }
+    step = widen(step, found.length / count);
   }
 }
 
