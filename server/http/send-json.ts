@@ -2,13 +2,12 @@ import type { Request, Response } from 'express';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } };
-const GZIP = { level: 4 };
 const MIN_BYTES_TO_COMPRESS = 1024;
 
 /** On a page of results, a stream costs several times the compression itself. */
 export const COMPRESSORS: Record<string, (body: Buffer) => Buffer> = {
   br: body => brotliCompressSync(body, BROTLI),
-  gzip: body => gzipSync(body, GZIP),
+  gzip: body => gzipSync(body),
 };
 
 export function sendJson(request: Request, response: Response, json: Buffer) {
