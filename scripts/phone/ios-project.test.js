@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import plist from 'plist';
 import sharp from 'sharp';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import xcode from 'xcode';
 import { readSettings, toXcconfig } from './settings.js';
 import { app, found, linkScheme, read } from './testing/project-files.js';
@@ -149,22 +149,40 @@ test('the splash is the launch screen, and has its picture and colour', () => {
   }
 });
 
-test('once patched, the resizer needs no pod or framework that has been withdrawn', () => {
-  const library = 'node_modules/@bam.tech/react-native-image-resizer';
-  const copy = mkdtempSync(join(tmpdir(), 'yard-sale-patch-'));
-  onTestFinished(() => rmSync(copy, { recursive: true }));
-  for (const path of [library, 'patches', 'package.json']) {
-    cpSync(path, join(copy, path), { recursive: true });
-  }
-  const patcher = resolve('node_modules/patch-package/index.js');
-  execFileSync(process.execPath, [patcher, '--error-on-fail'], { cwd: copy });
+describe('once patched', () => {
+  const resizer = 'node_modules/@bam.tech/react-native-image-resizer';
+  const maps = 'node_modules/react-native-maps';
+  let copy;
+  const patched = (library, file) => read(join(copy, library, file));
 
-  for (const file of [
-    'react-native-image-resizer.podspec',
-    'ios/ImageResizer.mm',
-  ]) {
-    expect(read(join(copy, library, file))).not.toMatch(
-      /RCT-Folly|React-Codegen|AssetsLibrary/,
+  beforeAll(() => {
+    copy = mkdtempSync(join(tmpdir(), 'yard-sale-patch-'));
+    for (const path of [resizer, maps, 'patches', 'package.json']) {
+      cpSync(path, join(copy, path), { recursive: true });
+    }
+    const patcher = resolve('node_modules/patch-package/index.js');
+    execFileSync(process.execPath, [patcher, '--error-on-fail'], { cwd: copy });
+    return () => rmSync(copy, { recursive: true });
+  });
+
+  test.each(['react-native-image-resizer.podspec', 'ios/ImageResizer.mm'])(
+    '%s needs no pod or framework that has been withdrawn',
+    file => {
+      expect(patched(resizer, file)).not.toMatch(
+        /RCT-Folly|React-Codegen|AssetsLibrary/,
+      );
+    },
+  );
+
+  test('a marker loads its image without the bridge, which is always nil', () => {
+    expect(patched(maps, 'ios/AirMaps/AIRMapMarker.m')).not.toContain(
+      'currentBridge',
     );
-  }
+  });
+
+  test('gliding to a region does not silence the map', () => {
+    expect(patched(maps, 'ios/AirMaps/RNMapsMapView.mm')).not.toContain(
+      'ignoreRegionChanges = animated',
+    );
+  });
 });

@@ -15,8 +15,6 @@ export function MapMarker({
   const { image, height, anchorY, layer } = face;
   return (
     <Marker
-      // iOS crops a later image to the size of the first.
-      key={height}
       ref={marker}
       coordinate={toLatLng(point)}
       image={MARKER_IMAGES[image]}
