@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import type { Point } from './geo';
 import { NEW_SALE_WINDOW_MS } from './limits';
-import type { Sale, SaleCard, SaleLocation } from './sale';
+import type { Sale, SaleCard, SaleLocation, SalePin } from './sale';
 
 /** The moment at which a sale stops being new, even unopened. */
 export const newUntil = (publishedAt: number) =>
@@ -38,6 +38,20 @@ export function exactPointOf(location: SaleLocation): Point | null {
 export function publicPointOf(location: SaleLocation): Point {
   const revealedPoint = location.addressBlurred ? null : exactPointOf(location);
   return revealedPoint ?? { lat: location.blurLat, lng: location.blurLng };
+}
+
+export function pinOf(card: SaleCard): SalePin {
+  const { id, addressBlurred, createdAt, opened, visited } = card;
+  return {
+    id,
+    ...publicPointOf(card),
+    addressBlurred,
+    category: card.categories[0] ?? 'other',
+    createdAt,
+    endsAt: card.dates.at(-1)?.end ?? createdAt,
+    opened,
+    visited,
+  };
 }
 
 /** A cached sale, for a viewer who has since lost the right to its address. */

@@ -83,10 +83,11 @@ test('changes arrive live without moving the map or the rows', async ({
   await expect(newMarkers(page)).toHaveCount(2);
   // Seeing an edit proves that the browser is listening.
   await changeSale(seller, attic, {
-    title: 'Attic treasures',
+    title: 'Attic treasures, with a title long enough to need a second line',
     categories: ['books'],
   });
   const atticMarker = page.getByRole('button', { name: 'New sale · Books' });
+  await expect(saleRow(page, 'Attic treasures.*')).toBeVisible();
   const markerBox = await atticMarker.boundingBox();
   const rowBox = await saleRow(page, 'Barn clear-out').boundingBox();
 
@@ -175,4 +176,33 @@ test("the marker expires at 48 hours by the server's clock, with no refresh", as
   await expect(summary(page, '2 sales')).toBeVisible();
   await expect(newMarkers(page)).toHaveCount(0);
   await expect(saleRow(page, 'Attic finds')).toHaveAccessibleName(/^Attic/);
+});
+
+test('offline with no pins stored, the cards give the markers and follow the clock', async ({
+  server,
+  openApp,
+  moveTime,
+}) => {
+  const page = await openApp();
+  await expect(page.getByText('No sales nearby — widen radius')).toBeVisible();
+  await page.route(/sale-pins/, async route => {
+    const response = await route.fetch();
+    const asLargeAsACity = { filler: 'x'.repeat(1_000_000) };
+    const json = { ...(await response.json()), ...asLargeAsACity };
+    await route.fulfill({ response, json });
+  });
+  const { attic } = await postTwoSales(server);
+  await expect(summary(page, '2 sales · 2 new')).toBeVisible();
+  await expect(saleRow(page, 'Barn clear-out')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+  await goOffline(page);
+  await page.reload();
+
+  await expect(summary(page, '2 sales · 2 new')).toBeVisible();
+  await expect(newMarkers(page)).toHaveCount(2);
+  await moveTime(49 * HOUR_MS);
+  await expect(summary(page, '2 sales')).toBeVisible();
+  await expect(newMarkers(page)).toHaveCount(0);
+  await moveTime(Date.parse(attic.dates[0].end) + HOUR_MS - server.clock.now());
+  await expect(page.getByText('No sales nearby — widen radius')).toBeVisible();
 });

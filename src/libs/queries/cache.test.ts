@@ -96,3 +96,12 @@ test('past its limit, the cache drops old searches before anything else', async 
   );
   expect(queryClient.getQueryData(detail)).toBeDefined();
 });
+
+test('pins that would take all the room give way to everything else', async () => {
+  const pins = apiQuery(salesApi.listSalePins, { query: {} }).queryKey;
+  const filler = 'x'.repeat(MAX_CACHE_CHARACTERS - 100);
+  queryClient.setQueryData(pins, { filler }, { updatedAt: 10 });
+  await restart();
+  expect(queryClient.getQueryData(pins)).toBeUndefined();
+  expect(listed()).toHaveLength(2);
+});

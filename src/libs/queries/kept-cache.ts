@@ -37,18 +37,19 @@ function sizeOf({ state }: Query): number {
 
 /**
  * The latest reply to each call, then the one before it, and so on, so that a
- * morning of moving the map does not push Saved or the Inbox out.
+ * morning of moving the map does not push Saved or the Inbox out. Small ones
+ * lead each round, so that a city's pins do not either.
  */
 function mostUsefulFirst(queries: Query[]): Query[] {
   const countByPath = new Map<unknown, number>();
   return queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map((query, recency) => {
+    .map(query => {
       const round = countByPath.get(pathOf(query)) ?? 0;
       countByPath.set(pathOf(query), round + 1);
-      return { query, round, recency };
+      return { query, round };
     })
-    .sort((a, b) => a.round - b.round || a.recency - b.recency)
+    .sort((a, b) => a.round - b.round || sizeOf(a.query) - sizeOf(b.query))
     .map(({ query }) => query);
 }
 

@@ -1,14 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { salesApi, type SaleSearch } from '#domain/api/sales';
-import type { SalePin } from '#domain/sale';
+import { pinOf } from '#domain/sale-state';
 import { useLastPassed } from '../clock/useLastPassed';
 import { useOnline } from '../hooks/useOnline';
 import { useApiQuery, usePagedQuery } from '../queries/api-queries';
 import { useFilters } from './filters';
 import { useSearchCentre } from './useSearchCentre';
-
-const NO_PINS: SalePin[] = [];
 
 /** The search behind the Map, or null until there is a place to search. */
 export function useSaleSearch(): SaleSearch | null {
@@ -40,20 +38,28 @@ export function useSaleCards(search: SaleSearch) {
   );
 }
 
-/** Every unfinished sale that the search finds. */
+/**
+ * Every unfinished sale that the search finds. When the pins cannot be had (a
+ * city's are too many to store for offline), the loaded cards stand in.
+ */
 export function useSalePins(search: SaleSearch) {
-  // The first cards never wait behind thousands of pins.
-  const { isSuccess, isPlaceholderData, isRefetchError } = useSaleCards(search);
-  const { data } = useApiQuery(
+  const isOnline = useOnline();
+  const cards = useSaleCards(search);
+  const { data, isError, isPlaceholderData } = useApiQuery(
     salesApi.listSalePins,
     { query: search },
     {
-      enabled: (isSuccess && !isPlaceholderData) || isRefetchError,
+      // The first cards never wait behind thousands of pins.
+      enabled: cards.data !== undefined && !cards.isPlaceholderData,
       placeholderData: usePlaceholder(),
     },
   );
 
-  const all = data?.results ?? NO_PINS;
+  const standIns = !data && (isError || !isOnline) ? cards.data : undefined;
+  const all = useMemo(
+    () => data?.results ?? standIns?.map(pinOf) ?? [],
+    [data, standIns],
+  );
   const now = useLastPassed(
     useMemo(() => all.map(pin => Date.parse(pin.endsAt)), [all]),
   );
@@ -61,5 +67,5 @@ export function useSalePins(search: SaleSearch) {
     () => all.filter(pin => Date.parse(pin.endsAt) > now),
     [all, now],
   );
-  return { pins, isLoaded: data !== undefined };
+  return { pins, isComplete: data !== undefined && !isPlaceholderData };
 }

@@ -1,9 +1,10 @@
 import { steadyRows } from './steady-rows';
 
 const sales = ids => [...ids].map(id => ({ id }));
+const rows = ids => sales(ids).map(sale => ({ id: sale.id, sale }));
 
 const layOut = (held, latest, listed) =>
-  steadyRows(sales(held), sales(latest), sales(listed))
+  steadyRows(rows(held), sales(latest), sales(listed))
     .map(row => row.sale?.id ?? '_')
     .join('');
 
@@ -17,9 +18,15 @@ test.each([
   expect(layOut(held, latest, listed)).toBe(expected);
 });
 
+test('a second change moves neither a gap nor the first arrival', () => {
+  const first = steadyRows(rows('ab'), sales('xb'), sales('bx'));
+  const second = steadyRows(first, sales('yxb'), sales('bxy'));
+  expect(second.map(row => row.sale?.id)).toEqual([undefined, 'b', 'x', 'y']);
+});
+
 test('a held row shows its latest card', () => {
   const edited = { id: 'a', title: 'Edited' };
-  expect(steadyRows(sales('a'), [edited], sales('a'))).toEqual([
+  expect(steadyRows(rows('a'), [edited], sales('a'))).toEqual([
     { id: 'a', sale: edited },
   ]);
 });

@@ -11,14 +11,14 @@ export interface Row {
  * last, and a sale that is no longer listed leaves its place empty.
  */
 export function steadyRows(
-  held: SaleCard[],
+  held: Row[],
   latest: SaleCard[],
   listed: { id: string }[],
 ): Row[] {
   const listedIds = new Set(listed.map(({ id }) => id));
   // A held sale that an arrival pushed onto the next page keeps its old card.
   const sales = new Map(
-    held.map(sale => [sale.id, listedIds.has(sale.id) ? sale : undefined]),
+    held.map(({ id, sale }) => [id, listedIds.has(id) ? sale : undefined]),
   );
   latest.forEach(sale => sales.set(sale.id, sale));
   return Array.from(sales, ([id, sale]) => ({ id, sale }));

@@ -10,7 +10,7 @@ const ROWS_TO_FILL_A_SCREEN = 12;
 
 /** The pins and cards that the Map shows: none ended, and only new ones if asked. */
 export function useShownSales(search: SaleSearch, onlyNew: boolean) {
-  const { pins: allPins, isLoaded } = useSalePins(search);
+  const { pins: allPins, isComplete } = useSalePins(search);
   const allCards = useSaleCards(search);
   const query = useSaleCards({ ...search, onlyNew });
   // Offline, the new ones are picked out of whatever was loaded.
@@ -44,7 +44,8 @@ export function useShownSales(search: SaleSearch, onlyNew: boolean) {
     }
   }, [isShort, loadedCards, fetchNextPage]);
 
-  return { allPins, pins, isCounted: isLoaded, cards, query };
+  const isLoaded = isComplete && !query.isPlaceholderData;
+  return { allPins, pins, isLoaded, cards, query };
 }
 
 export type ShownSales = ReturnType<typeof useShownSales>;

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import type { SaleCard } from '#domain/sale';
 import { useFrame } from '../../libs/hooks/useFrame';
 import { useOnForeground } from '../../libs/hooks/useOnForeground';
-import { steadyRows } from './steady-rows';
+import { steadyRows, type Row } from './steady-rows';
 import type { ShownSales } from './useShownSales';
 
 interface Hold {
   searchKey: string;
-  cards: SaleCard[];
+  rows: Row[];
   knownIds: Set<string>;
 }
 
@@ -17,7 +16,7 @@ interface Hold {
  * for the news, looks away or searches again.
  */
 export function useSteadyRows(
-  { cards, pins, allPins, isCounted }: ShownSales,
+  { cards, pins, allPins, isLoaded }: ShownSales,
   searchKey: string,
 ) {
   const navigation = useNavigation();
@@ -27,12 +26,19 @@ export function useSteadyRows(
     release();
   }
 
+  const rows = useMemo(
+    () =>
+      cards &&
+      steadyRows(cards.length > 0 && hold ? hold.rows : [], cards, pins),
+    [hold, cards, pins],
+  );
+
   useFrame('sale:changed', () => {
-    if (!hold && cards && isCounted && navigation.isFocused()) {
+    if (rows && isLoaded && navigation.isFocused()) {
       setHold({
         searchKey,
-        cards,
-        knownIds: new Set(allPins.map(pin => pin.id)),
+        rows,
+        knownIds: hold?.knownIds ?? new Set(allPins.map(pin => pin.id)),
       });
     }
   });
@@ -42,12 +48,6 @@ export function useSteadyRows(
     [navigation],
   );
 
-  const rows = useMemo(
-    () =>
-      cards &&
-      steadyRows(cards.length > 0 && hold ? hold.cards : [], cards, pins),
-    [hold, cards, pins],
-  );
   const arrivals = useMemo(
     () => (hold ? pins.filter(pin => !hold.knownIds.has(pin.id)) : []),
     [hold, pins],
