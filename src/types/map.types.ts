@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import type { Bounds } from '#domain/bounds';
 import type { Point } from '#domain/geo';
 
+/** In points. It doubles with each step of zoom. */
+export const WORLD_WIDTH_AT_ZOOM_0 = 512;
+
 export interface Viewport {
   /** The middle of the part that nothing covers. */
   centre: Point;
   bounds: Bounds;
-  /** The world is 512 points wide at 0, and doubles with each step. */
   zoom: number;
 }
 

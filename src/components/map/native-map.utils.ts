@@ -1,9 +1,7 @@
 import type { LatLng, Region } from 'react-native-maps';
 import { centreOf, type Bounds } from '#domain/bounds';
 import type { Point } from '#domain/geo';
-import type { Viewport } from '../../types/map.types';
-
-const WORLD_WIDTH_AT_ZOOM_0 = 512;
+import { WORLD_WIDTH_AT_ZOOM_0, type Viewport } from '../../types/map.types';
 
 export const toLatLng = ({ lat, lng }: Point): LatLng => ({
   latitude: lat,

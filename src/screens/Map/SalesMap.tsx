@@ -68,7 +68,7 @@ export function SalesMap({ pins, search, camera, covered, children }: Props) {
   );
 
   const openCluster = (spot: Spot) =>
-    spot.splits ? camera.zoomInto(spot.pins) : setListedSpot(spot);
+    spot.closeUp ? camera.zoomTo(spot.closeUp) : setListedSpot(spot);
 
   // Coming back from a detail reports the same view, which must redraw nothing.
   const settle = (latest: Viewport) =>

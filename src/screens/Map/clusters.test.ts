@@ -51,7 +51,7 @@ test('neighbours split as the map zooms in, and sales at one point never do', ()
   );
   const at = zoom =>
     findSpots({ bounds: boundsAround(CENTRE, 1000), zoom })
-      .map(({ pins, splits }) => [pins.length, splits])
+      .map(({ pins, closeUp }) => [pins.length, closeUp !== undefined])
       .sort();
 
   expect(at(10)).toEqual([[3, true]]);
@@ -59,4 +59,21 @@ test('neighbours split as the map zooms in, and sales at one point never do', ()
     [1, false],
     [2, false],
   ]);
+});
+
+test("a cluster's close-up splits it, even on a map 180 points across", () => {
+  const findSpots = clusterPins(scatter(1000, 10_000));
+  const clusters = findSpots({
+    bounds: boundsAround(CENTRE, 10_000),
+    zoom: 10,
+  }).filter(spot => spot.pins.length > 1);
+  expect(clusters.length).toBeGreaterThan(10);
+
+  for (const { pins, closeUp: bounds } of clusters) {
+    const zoom = Math.log2((180 * 360) / (bounds.east - bounds.west) / 512);
+    const parts = findSpots({ bounds, zoom }).filter(part =>
+      pins.includes(part.pins[0]),
+    );
+    expect(parts.length).toBeGreaterThan(1);
+  }
 });

@@ -1,15 +1,17 @@
 import { sumBy } from 'es-toolkit';
 import Supercluster from 'supercluster';
-import type { Bounds } from '#domain/bounds';
-import type { Point } from '#domain/geo';
+import { boundsAround, type Bounds } from '#domain/bounds';
+import { EARTH_RADIUS_M, toRadians, type Point } from '#domain/geo';
 import type { SalePin } from '#domain/sale';
-import type { Viewport } from '../../types/map.types';
+import { WORLD_WIDTH_AT_ZOOM_0, type Viewport } from '../../types/map.types';
 
 /** The most markers and circles that a phone's map keeps smooth. */
 const MAX_MOUNTED = 200;
 /** Sales still together at this zoom are listed rather than zoomed into. */
 const CLOSEST_ZOOM = 15;
 const CLUSTER_RADIUS = 48;
+/** Half of what the drawer leaves of the smallest phone's map, in points. */
+const CLOSE_UP_RADIUS = 90;
 /** How far past each edge markers are kept, as a share of the view. */
 const MARGIN = 0.2;
 
@@ -17,8 +19,8 @@ const MARGIN = 0.2;
 export interface Spot extends Point {
   key: string;
   pins: SalePin[];
-  /** Zooming in would split it. */
-  splits: boolean;
+  /** A view close enough to split it, if any is. */
+  closeUp?: Bounds;
 }
 
 type SpotFinder = (view: Pick<Viewport, 'bounds' | 'zoom'>) => Spot[];
@@ -36,6 +38,14 @@ function withMargin({
   const across = (east - west) * MARGIN;
   const down = (north - south) * MARGIN;
   return [west - across, south - down, east + across, north + down];
+}
+
+/** Any map that is fitted to these bounds has at least this zoom. */
+function viewAt(point: Point, zoom: number): Bounds {
+  const parallelM =
+    2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(point.lat));
+  const metresPerPoint = parallelM / (WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom);
+  return boundsAround(point, CLOSE_UP_RADIUS * metresPerPoint);
 }
 
 export function clusterPins(pins: SalePin[]): SpotFinder {
@@ -57,22 +67,20 @@ export function clusterPins(pins: SalePin[]): SpotFinder {
       .map(({ properties, geometry }) => {
         if (!('cluster_id' in properties)) {
           const { pin } = properties;
-          return {
-            key: pin.id,
-            lat: pin.lat,
-            lng: pin.lng,
-            pins: [pin],
-            splits: false,
-          };
+          return { key: pin.id, lat: pin.lat, lng: pin.lng, pins: [pin] };
         }
         const id = properties.cluster_id;
         const [lng = 0, lat = 0] = geometry.coordinates;
+        const splitZoom = index.getClusterExpansionZoom(id);
         return {
           key: `${lat},${lng}`,
           lat,
           lng,
           pins: index.getLeaves(id, Infinity).map(leaf => leaf.properties.pin),
-          splits: index.getClusterExpansionZoom(id) <= CLOSEST_ZOOM,
+          closeUp:
+            splitZoom <= CLOSEST_ZOOM
+              ? viewAt({ lat, lng }, splitZoom)
+              : undefined,
         };
       });
   }

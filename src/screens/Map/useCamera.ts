@@ -16,20 +16,16 @@ import { areaSearched } from '../../libs/search/whereabouts';
 /** The map opens on this many of the nearest sales. */
 const SALES_IN_FIRST_VIEW = 7;
 const MARGIN_SHARE = 0.12;
-const CLOSE_MARGIN_M = 40;
 
 export function diagonalOf({ west, south, east, north }: Bounds): number {
   return metresBetween({ lat: south, lng: west }, { lat: north, lng: east });
 }
 
-function framing(
-  points: Point[],
-  leastMarginM: number = BLUR_METRES.circleRadius,
-): Bounds {
+function framing(points: Point[]): Bounds {
   const bounds = boundsOf(points);
   return growBounds(
     bounds,
-    Math.max(diagonalOf(bounds) * MARGIN_SHARE, leastMarginM),
+    Math.max(diagonalOf(bounds) * MARGIN_SHARE, BLUR_METRES.circleRadius),
   );
 }
 
@@ -64,7 +60,7 @@ export function useCamera(search: SaleSearch) {
   return {
     focus,
     show: (points: Point[]) => setFocus(framing(points)),
-    zoomInto: (points: Point[]) => setFocus(framing(points, CLOSE_MARGIN_M)),
+    zoomTo: (bounds: Bounds) => setFocus(bounds),
     showOverview: () => setFocus(overview()),
   };
 }
