@@ -34,24 +34,34 @@ function postTitle(db: Knex): Knex.Raw {
   return db.raw('coalesce(?, ?)', [titleIn('sales'), titleIn('items')]);
 }
 
+/** Not a join, for which PostgreSQL would read every user. */
+const selectOfActor = (db: Knex, column: 'displayName' | 'moderation') =>
+  db('users').select(column).where('users.id', db.ref('notifications.actorId'));
+
 /** Leaves out news of people and posts that its recipient can no longer see. */
 function shown(db: Knex) {
   return db('notifications')
-    .join({ actor: 'users' }, 'actor.id', 'notifications.actorId')
-    .where(notBlocked(recipientOfRow(db), 'actor.id'))
+    .where(notBlocked(recipientOfRow(db), 'actorId'))
     .where(ref =>
       ref
         .where('refType', 'thread')
         .orWhereRaw('? is not null', [postTitle(db)])
-        .orWhere({ refType: 'seller', 'actor.moderation': null })
-        .orWhere({ refType: 'seller', 'actor.id': recipientOfRow(db).id }),
+        .orWhere(shownSeller =>
+          shownSeller
+            .where('refType', 'seller')
+            .whereRaw('? is null', [selectOfActor(db, 'moderation')]),
+        )
+        .orWhere({ refType: 'seller', actorId: recipientOfRow(db).id }),
     );
 }
 
 function selectShown(db: Knex) {
   return shown(db)
     .select(OWN_COLUMNS)
-    .select({ actorName: 'actor.displayName', title: postTitle(db) });
+    .select({
+      actorName: selectOfActor(db, 'displayName'),
+      title: postTitle(db),
+    });
 }
 
 const toNotification = (row: ShownRow): AppNotification => ({
