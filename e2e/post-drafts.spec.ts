@@ -66,6 +66,30 @@ test('a draft with three photos survives a reload, Back, and the sweep of its up
   expect(widthsOf(await onlySaleOf(seller))).toEqual([101, 102, 103]);
 });
 
+test('a draft that is open in two tabs keeps what was typed in each', async ({
+  seller,
+  openForm,
+}) => {
+  const page = await openForm();
+  await addPhotos(page, photoFiles(101));
+  await describeSale(page);
+  await expect(button(page, 'Publish')).toBeEnabled();
+
+  const notes = 'Books are a dollar';
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  await field(otherTab, 'Pricing notes').pressSequentially(notes);
+  await expect(field(page, 'Pricing notes')).toHaveValue(notes);
+
+  await field(page, 'Title').fill('Book sale');
+  await publish(page);
+  await expectDetail(otherTab);
+  expect(await onlySaleOf(seller)).toMatchObject({
+    title: 'Book sale',
+    pricingNotes: notes,
+  });
+});
+
 test('a guest signs in at the first photo, and the draft outlives a 401', async ({
   server,
   seller,

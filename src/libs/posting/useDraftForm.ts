@@ -1,5 +1,5 @@
 import { cloneDeep, isEqual } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { get, useForm, type DefaultValues } from 'react-hook-form';
 import { showToast } from '../feedback/toast';
 import { t } from '../i18n/i18n';
@@ -14,6 +14,7 @@ import {
 import type { Posts } from './posts';
 import type { Problem } from './problem';
 import { useDraftPhotos } from './useDraftPhotos';
+import { useDraftSync } from './useDraftSync';
 
 /** A form whose every change is stored as a draft, and sent by the outbox. */
 export function useDraftForm<Values extends PostValues>(
@@ -65,15 +66,7 @@ export function useDraftForm<Values extends PostValues>(
     );
   }
 
-  const saveValues = useEffectEvent(() => save());
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: () => saveValues(),
-      }),
-    [form],
-  );
+  useDraftSync(form, drafts, opened, save);
 
   const photos = useDraftPhotos({
     photos: readPhotos(),
