@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '#domain/api/parameters';
 import { toTimestamp } from '#domain/fields';
 import type { AppNotification } from '#domain/notification';
 import type { Knex } from 'knex';
+import { hotQueryByIds } from '../../platform/database/hot-query';
 import { newestFirst } from '../../platform/paging';
 import type { News, NotificationRow } from '../../platform/tables/messaging';
 import type { Member } from '../../policy/viewer';
@@ -39,7 +40,7 @@ const selectOfActor = (db: Knex, column: 'displayName' | 'moderation') =>
   db('users').select(column).where('users.id', db.ref('notifications.actorId'));
 
 /** Leaves out news of people and posts that its recipient can no longer see. */
-function shown(db: Knex) {
+function shown(db: Knex): Knex.QueryBuilder {
   return db('notifications')
     .where(notBlocked(recipientOfRow(db), 'actorId'))
     .where(ref =>
@@ -82,11 +83,16 @@ export async function listNotifications(
   return { ...page, results: page.results.map(toNotification) };
 }
 
+/** Each message reads one, and planning the query costs more than running it. */
+const findOneShown = hotQueryByIds<ShownRow>('notification', (db, id) =>
+  selectShown(db).where('notifications.id', id),
+);
+
 export async function findNotifications(db: Knex, ids: string[]) {
-  const rows: ShownRow[] = await selectShown(db).whereIn(
-    'notifications.id',
-    ids,
-  );
+  const rows: ShownRow[] =
+    ids.length === 1
+      ? await findOneShown(db, ...ids)
+      : await selectShown(db).whereIn('notifications.id', ids);
   return rows.map(toNotification);
 }
 
