@@ -36,7 +36,7 @@ export function movePoint(from: Point, metres: number, bearing: number): Point {
   };
 }
 
-export function wrapLongitude(lng: number): number {
+function wrapLongitude(lng: number): number {
   return lng - 360 * Math.floor((lng + 180) / 360);
 }
 

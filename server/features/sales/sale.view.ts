@@ -12,7 +12,7 @@ import { geohashOf } from '../geo/geohash';
 import { listItemsOfSale } from '../items/sale-items';
 import { getSeller } from '../sellers/seller.view';
 
-export function saleStatusOf(sale: SaleRow, now: number): SaleStatus {
+function saleStatusOf(sale: SaleRow, now: number): SaleStatus {
   if (sale.moderation) {
     return 'hidden';
   }

@@ -13,7 +13,7 @@ import { formatBlock } from '../utils/time.utils';
 import { describeArea } from './place-wording';
 
 /** Holds only what a guest may see, even when the sharer knows the address. */
-export function shareTextOf(sale: SaleCard, now: number): string {
+function shareTextOf(sale: SaleCard, now: number): string {
   const isOver = hasEnded(sale, now);
   const hoursLeft = sale.dates.filter(({ end }) => now < Date.parse(end));
   const lines = [

@@ -17,7 +17,7 @@ function dayFormatter(parts: Intl.DateTimeFormatOptions) {
 }
 
 /** "Sat". */
-export const formatWeekday = dayFormatter({ weekday: 'short' });
+const formatWeekday = dayFormatter({ weekday: 'short' });
 
 /** "Sat, May 15". */
 export const formatDay = dayFormatter({
