@@ -60,6 +60,7 @@ const leanGestures = () => ({
 
 export default defineConfig(({ mode }) => ({
   root: fromRoot('web'),
+  logLevel: mode === 'production' ? 'warn' : 'info',
   cacheDir: fromRoot('.cache/vite'),
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
