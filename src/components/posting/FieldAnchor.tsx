@@ -37,15 +37,12 @@ export function useAnchors() {
     const views = new Map<string, View | null>();
 
     function scrollTo(name: string) {
-      if (content.current) {
-        views
-          .get(name)
-          ?.measureLayout(content.current, (_left, top) =>
-            scroll.current?.scrollTo({
-              y: Math.max(0, top - HEADROOM),
-              animated,
-            }),
-          );
+      const view = views.get(name);
+      if (view && content.current) {
+        view.measureLayout(content.current, (_left, top) => {
+          const y = Math.max(0, top - HEADROOM);
+          scroll.current?.scrollTo({ y, animated });
+        });
       }
     }
 
