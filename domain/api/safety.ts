@@ -25,7 +25,7 @@ export const safetyApi = {
     method: 'delete',
     path: '/blocks',
     summary: 'Unblock a user',
-    access: 'account',
+    access: 'active',
     query: blockSchema,
   },
   listBlockedUsers: {

@@ -251,6 +251,16 @@ describe('rulings', () => {
     );
   });
 
+  test('a suspended user can block, but not unblock', async () => {
+    await rule(moderator, await report(reporter, 'sale', sale), 'suspend');
+    const target = { blockedId: reporter.id };
+
+    await seller.call('blockUser', { body: target });
+    expect(
+      await seller.refusal('unblockUser', { query: target }),
+    ).toMatchObject({ status: 403, code: 'suspended' });
+  });
+
   test('a moderator cannot suspend themselves', async () => {
     const filed = await report(reporter, 'user', moderator);
     await expect(rule(moderator, filed, 'suspend')).rejects.toThrow('400');
