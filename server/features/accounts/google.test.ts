@@ -9,14 +9,13 @@ const googleKeys = makeKeys();
 const nowS = Math.floor(Date.now() / 1000);
 
 // Only the download of the keys is replaced. The checks are the library's own.
-vi.spyOn(
-  OAuth2Client.prototype,
-  'getFederatedSignonCertsAsync',
-).mockResolvedValue({
-  certs: {
-    local: googleKeys.publicKey.export({ type: 'spki', format: 'pem' }),
-  },
-});
+const downloadKeys = vi
+  .spyOn(OAuth2Client.prototype, 'getFederatedSignonCertsAsync')
+  .mockResolvedValue({
+    certs: {
+      local: googleKeys.publicKey.export({ type: 'spki', format: 'pem' }),
+    },
+  });
 
 function idToken(claims = {}, { privateKey } = googleKeys) {
   const payload = {
@@ -79,6 +78,20 @@ test.each([
     code: 'wrong_credentials',
     message: 'Google did not confirm who you are. Try again.',
   });
+});
+
+test("when Google's keys cannot be fetched it says so, and a retry works", async () => {
+  const token = idToken();
+  downloadKeys.mockRejectedValueOnce(new Error('Timed out'));
+
+  expect(await server.guest.refusal('signInWithGoogle', token)).toEqual({
+    status: 503,
+    code: 'unavailable',
+    message: 'Google could not be reached. Try again in a moment.',
+  });
+  expect(await server.guest.call('signInWithGoogle', token)).toHaveProperty(
+    'token',
+  );
 });
 
 test('it never opens a password account with the same email', async () => {

@@ -27,7 +27,11 @@ export async function readGoogleIdentity(context: Context, idToken: string) {
     throw new Refusal(400, 'unavailable', 'Google sign-in is not set up here.');
   }
   const client = await googleClient(context);
-  const { certs } = await client.getFederatedSignonCertsAsync();
+  const { certs } = await client.getFederatedSignonCertsAsync().catch(error => {
+    context.log.warn({ err: error }, "Google's keys could not be fetched");
+    const message = 'Google could not be reached. Try again in a moment.';
+    throw new Refusal(503, 'unavailable', message);
+  });
   const ticket = await client
     .verifySignedJwtWithCertsAsync(idToken, certs, audiences, ISSUERS)
     // The library's errors quote the token, so they go no further.
