@@ -43,10 +43,25 @@ function searchWordsOf(text: string): string[] {
     .flatMap(part => (SIGN.test(part) ? [part] : wordsOf(part)));
 }
 
-/** Every word and stem that finds a title. "T-shirt" is also "tshirt", and "G.I." "gi". */
+/** The second halves of goods that are written both as one word and as two. */
+const COMPOUND_ENDS =
+  `bag barrow basket bed bench bike board book box case chair coat house
+  maker mower pack saw seat shelf shelves stand stool washer`.split(/\s+/);
+const COMPOUND = new RegExp(
+  `([a-z]{3}) ?((?:${COMPOUND_ENDS.join('|')})(?:e?s)?)\\b`,
+  'gi',
+);
+
+/**
+ * Every word and stem that finds a title. "T-shirt" is also "tshirt", "G.I."
+ * "gi", "High chair" "highchair", and "Highchair" "high chair".
+ */
 export function keywordsOf(title: string): string[] {
   const joined = title.replace(/-/g, '').replace(/\b([a-z])\./gi, '$1');
-  const words = searchWordsOf(`${title} ${joined}`);
+  const compounds = ['$1$2', '$1 $2'].map(form =>
+    title.replace(COMPOUND, form),
+  );
+  const words = searchWordsOf([title, joined, ...compounds].join(' '));
   return uniq(words.flatMap(word => [word, stemOf(word)]));
 }
 
