@@ -56,7 +56,7 @@ export function carryToZone(sale: SaleRow, timeZone: string): SaleRow {
 export function scheduleSale(
   blocks: DateBlock[] | undefined,
   { before, status, timeZone, now }: Revision,
-): Pick<SaleRow, 'dates' | 'dateChange' | 'endsAt'> {
+): Pick<SaleRow, 'dates' | 'dateChange' | 'mostBlocks' | 'endsAt'> {
   const spans =
     blocks?.map(block => toSpan(block, timeZone)) ?? before?.dates ?? [];
   // A sale carried east may have run out of hours, and then needs new ones.
@@ -77,6 +77,7 @@ export function scheduleSale(
   return {
     dates,
     dateChange: published && describeDateChange(published, dates, now),
+    mostBlocks: Math.max(dates.length, published?.mostBlocks ?? 0),
     endsAt: lastEndOf(dates),
   };
 }

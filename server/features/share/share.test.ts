@@ -1,4 +1,5 @@
 import { HOUR_MS } from '#domain/units';
+import { keyBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { changeSale, morningOf, postSale } from '../../testing/sales';
@@ -127,6 +128,31 @@ describe('the calendar file', () => {
     expect(Number(moved.SEQUENCE)).toBeGreaterThan(Number(first.SEQUENCE));
     expect(calledOff).toMatchObject({ UID: first.UID, STATUS: 'CANCELLED' });
   });
+
+  test.each([[['15', '16']], [['16', '17']], [['16', '17'], ['17']]])(
+    'added again, leaves only the days that are still on (%#)',
+    async (...edits) => {
+      const inMay = days => ({
+        dates: days.map(day => morningOf(`2027-05-${day}`)),
+      });
+      const sale = await postSale(seller, inMay(['15', '16', '17']));
+      const first = await readEvents(sale);
+      for (const days of edits) {
+        await changeSale(seller, sale, inMay(days));
+      }
+      const calendar = keyBy(
+        [...first, ...(await readEvents(sale))],
+        event => event.UID,
+      );
+
+      const stillOn = Object.values(calendar).filter(
+        event => event.STATUS === 'CONFIRMED',
+      );
+      expect(stillOn.map(event => event.DTSTART)).toEqual(
+        edits.at(-1).map(day => `202705${day}T120000Z`),
+      );
+    },
+  );
 
   test('is not served for a draft', async () => {
     const { id } = await postSale(seller, { status: 'draft' });

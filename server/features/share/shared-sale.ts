@@ -6,6 +6,7 @@ import { toPublicCard } from '../sales/sale.view';
 
 export type SharedSale = ReturnType<typeof toPublicCard> & {
   updatedAt: number;
+  mostBlocks: number;
 };
 
 /** A sale as a guest sees it, whoever asks: what is shared gets passed on. */
@@ -22,6 +23,10 @@ export async function findSharedSale(
     .where(visibleTo(GUEST, 'sales'))
     .first();
   return (
-    sale && { ...toPublicCard(sale, clock.now()), updatedAt: sale.updatedAt }
+    sale && {
+      ...toPublicCard(sale, clock.now()),
+      updatedAt: sale.updatedAt,
+      mostBlocks: sale.mostBlocks,
+    }
   );
 }

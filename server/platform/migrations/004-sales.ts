@@ -16,6 +16,7 @@ export async function createSaleTables(db: Knex) {
     table.text('pricingNotes').notNullable();
     table.json('dates').notNullable();
     table.json('dateChange');
+    table.integer('mostBlocks').notNullable();
     instant(table, 'endsAt').notNullable();
     table.text('timeZone').notNullable();
     table.text('street').notNullable();

@@ -15,6 +15,8 @@ export interface SaleRow {
   pricingNotes: string;
   dates: Span[];
   dateChange: DateChange | null;
+  /** The most blocks it has had while published, so the most events in a calendar. */
+  mostBlocks: number;
   endsAt: number;
   timeZone: string;
   street: string;
