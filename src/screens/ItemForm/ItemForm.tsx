@@ -5,9 +5,9 @@ import { Header } from '../../components/Header';
 import { DraftOwnerOnly } from '../../components/posting/DraftOwnerOnly';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useGoBack } from '../../libs/hooks/useGoBack';
 import { BLANK_ITEM, valuesOfItem } from '../../libs/items/item-values';
 import { lastAddress } from '../../libs/posting/sale-posts';
+import { useLeaveEdit } from '../../libs/posting/useLeaveEdit';
 import { useApiQuery } from '../../libs/queries/api-queries';
 import { useUser } from '../../libs/session/session';
 import type { StackProps } from '../../types/navigation.types';
@@ -36,7 +36,7 @@ export function ItemFormScreen({ navigation, route }: StackProps<'ItemForm'>) {
 }
 
 function PublishedItem({ id, title }: { id: string; title: string }) {
-  const goBack = useGoBack();
+  const leaveEdit = useLeaveEdit();
   const userId = useUser()?.id;
   const query = useApiQuery(itemsApi.getItem, { params: { id } });
   const item = query.data;
@@ -52,7 +52,7 @@ function PublishedItem({ id, title }: { id: string; title: string }) {
     <ItemEditor
       title={title}
       start={{ values: valuesOfItem(item), photoUrls: item.photos, editOf: id }}
-      onPublished={goBack}
+      onPublished={() => leaveEdit('ItemDetail', { itemId: id })}
     />
   );
 }

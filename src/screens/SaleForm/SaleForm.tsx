@@ -6,13 +6,13 @@ import { Header } from '../../components/Header';
 import { DraftOwnerOnly } from '../../components/posting/DraftOwnerOnly';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useGoBack } from '../../libs/hooks/useGoBack';
 import { lastAddress } from '../../libs/posting/sale-posts';
 import {
   BLANK_SALE,
   valuesOf,
   valuesToPostAgain,
 } from '../../libs/posting/sale-values';
+import { useLeaveEdit } from '../../libs/posting/useLeaveEdit';
 import { useApiQuery } from '../../libs/queries/api-queries';
 import { useUser } from '../../libs/session/session';
 import type { StackProps } from '../../types/navigation.types';
@@ -20,7 +20,7 @@ import { SaleEditor } from './SaleEditor';
 
 export function SaleFormScreen({ navigation, route }: StackProps<'SaleForm'>) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+  const leaveEdit = useLeaveEdit();
   const userId = useUser()?.id;
   const { saleId, copyOf, draftId } = route.params ?? {};
   const title = t(saleId ? 'posting.sale.editTitle' : 'posting.sale.newTitle');
@@ -55,7 +55,9 @@ export function SaleFormScreen({ navigation, route }: StackProps<'SaleForm'>) {
           key={draftId ?? sourceId}
           title={title}
           start={ownSale ? startFrom(ownSale) : blank}
-          onPublished={saleId ? goBack : showPublished}
+          onPublished={
+            saleId ? () => leaveEdit('SaleDetail', { saleId }) : showPublished
+          }
         />
       )}
     </DraftOwnerOnly>
