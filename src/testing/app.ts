@@ -64,7 +64,10 @@ export async function launchApp({ as } = {}) {
     fireEvent,
     waitFor,
     async tap(name, role = 'button') {
-      fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+      fireEvent.press(
+        await screen.findByRole(role, { name, disabled: false }),
+        { nativeEvent: {} },
+      );
     },
     async type(label, text) {
       await user.paste(await screen.findByLabelText(label), text);

@@ -22,6 +22,7 @@ import { FormLayout } from '../FormLayout';
 import { Header } from '../Header';
 import { LoadingState } from '../LoadingState';
 import { Screen } from '../Screen';
+import { SingleTaps } from '../SingleTaps';
 import { AnchorsContext, FieldAnchor, useAnchors } from './FieldAnchor';
 import { FormSection } from './FormSection';
 import { PhotoField } from './PhotoField';
@@ -141,16 +142,21 @@ function Fields<Values extends PostValues>({
         style={[styles.sections, draft.isSubmitting && styles.frozen]}
       >
         <AnchorsContext value={anchors}>
-          <FieldAnchor name="photos">
-            <FormSection
-              number={1}
-              title={t('posting.photos.title')}
-              hint={photosHint}
-            >
-              <PhotoField list={photos} error={draft.errorAt('photos', all)} />
-            </FormSection>
-          </FieldAnchor>
-          {children}
+          <SingleTaps>
+            <FieldAnchor name="photos">
+              <FormSection
+                number={1}
+                title={t('posting.photos.title')}
+                hint={photosHint}
+              >
+                <PhotoField
+                  list={photos}
+                  error={draft.errorAt('photos', all)}
+                />
+              </FormSection>
+            </FieldAnchor>
+            {children}
+          </SingleTaps>
         </AnchorsContext>
       </View>
     </FormLayout>
