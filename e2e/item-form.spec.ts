@@ -96,3 +96,17 @@ test('a seller ends, sells and deletes from their own posts', async ({
   await expect(page.getByText('You have no items yet')).toBeVisible();
   expect(await itemsOf(seller)).toEqual([]);
 });
+
+test('an edit after a reload warns of masking, and ends on the item', async ({
+  openApp,
+  seller,
+}) => {
+  const { id } = await postItemInTown(seller);
+  const page = await openApp({ path: `/post/item?itemId=${id}`, user: seller });
+  await field(page, 'Title').fill('Lamp, call 410-555-0142');
+  await field(page, /^Pickup/).fill('Write to kim@example.com');
+  await expect(page.getByText('emails will be masked')).toHaveCount(2);
+
+  await button(page, 'Save changes').click();
+  await expect(page).toHaveURL(`/item/${id}`);
+});

@@ -116,3 +116,22 @@ test('the seller reveals, ends, posts again and deletes', async ({
     { id: sale.id },
   ]);
 });
+
+test('an edit after a reload warns of masking, and ends on the sale', async ({
+  seller,
+  openApp,
+}) => {
+  const sale = await postSale(seller);
+  const page = await openApp({ path: `/sale/${sale.id}`, user: seller });
+  await tap(page, 'Edit');
+  await expect(page).toHaveURL(/post\/sale/);
+  await page.reload();
+
+  await field(page, 'Title').fill('Tools, ask kim@example.com');
+  await expect(page.getByText('emails will be masked')).toBeVisible();
+  await tap(page, 'Save changes');
+  await expect(page).toHaveURL(`/sale/${sale.id}`);
+  await expect(
+    page.getByRole('heading', { name: 'Tools, ask •••••' }),
+  ).toBeVisible();
+});

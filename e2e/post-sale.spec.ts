@@ -12,6 +12,7 @@ import {
   SALE_TITLE,
   test,
   typeAddress,
+  uploadedTiles,
 } from './support/sale-form';
 import { expect } from './support/test';
 
@@ -131,7 +132,10 @@ test('the words are helped along, and previewed as a stranger sees them', async 
 
   await field(page, 'Title').fill('Crib and more');
   await button(page, 'Add Kids').click();
+  const warning = page.getByText('Phone numbers and emails will be masked.');
+  await expect(warning).toHaveCount(0);
   await field(page, 'Pricing notes').fill('Call 410-555-0142');
+  await expect(warning).toBeVisible();
   await button(page, 'Cash only').click();
   await expect(button(page, 'Publish')).toBeEnabled();
   await button(page, 'Preview').click();
@@ -141,6 +145,21 @@ test('the words are helped along, and previewed as a stranger sees them', async 
     /Kids.*Crib and more.*Cash only.*approximate area/s,
   );
   await expect(preview).not.toContainText(/Acorn|0142/);
+});
+
+test('a double tap spares what moves under the finger', async ({
+  openForm,
+}) => {
+  const page = await openForm();
+  await addPhotos(page, photoFiles(101, 102, 103));
+  await expect(uploadedTiles(page)).toHaveCount(3);
+
+  await button(page, 'Remove photo 1').dblclick();
+  await button(page, 'Tomorrow').dblclick();
+  await expect(
+    page.getByRole('checkbox', { name: 'Ends on a later day' }),
+  ).not.toBeChecked();
+  await expect(uploadedTiles(page)).toHaveCount(2);
 });
 
 test("a late geocoder answer leaves the seller's pin, and a new address asks again", async ({

@@ -6,10 +6,15 @@ import { TEXT_LENGTH } from '#domain/limits';
 import { FormTextField } from '../../components/FormTextField';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
 import type { ItemValues } from '../../libs/items/item-values';
+import { maskingHint } from '../../libs/posting/masking-hint';
 import type { FieldProps } from './field-props';
 import { SelectField } from './SelectField';
 
-export const TitleField = memo(function Title({ form, error }: FieldProps) {
+export const TitleField = memo(function Title({
+  form,
+  title,
+  error,
+}: FieldProps & Pick<ItemValues, 'title'>) {
   const { t } = useTranslation();
   return (
     <FieldAnchor name="title">
@@ -19,6 +24,7 @@ export const TitleField = memo(function Title({ form, error }: FieldProps) {
         label={t('market.form.title')}
         placeholder={t('market.form.titleExample')}
         maxCharacters={TEXT_LENGTH.title.max}
+        hint={maskingHint(title)}
         error={error}
         enterKeyHint="next"
         submitBehavior="submit"

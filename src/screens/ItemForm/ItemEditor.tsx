@@ -53,7 +53,7 @@ export function ItemEditor({ title, start, onPublished }: Props) {
       onPublished={onPublished}
     >
       <FormSection number={2} title={t('posting.what.title')}>
-        <TitleField {...field('title')} />
+        <TitleField {...field('title')} title={values.title} />
         <PriceField {...field('price')} />
         <CategoryField {...field('category')} category={values.category} />
         <ConditionField {...field('condition')} condition={values.condition} />
@@ -67,7 +67,10 @@ export function ItemEditor({ title, start, onPublished }: Props) {
             isEdit={isEdit}
           />
         )}
-        <PickupNotesField {...field('pickupNotes')} />
+        <PickupNotesField
+          {...field('pickupNotes')}
+          pickupNotes={values.pickupNotes}
+        />
       </FormSection>
     </PostForm>
   );

@@ -9,7 +9,9 @@ import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
 import { showToast } from '../../libs/feedback/toast';
+import type { ItemValues } from '../../libs/items/item-values';
 import { explainDenial } from '../../libs/posting/explain-denial';
+import { maskingHint } from '../../libs/posting/masking-hint';
 import { locate } from '../../services/location.service';
 import type { FieldProps } from './field-props';
 import { SelectField } from './SelectField';
@@ -106,8 +108,9 @@ export const PlaceField = memo(function OwnPlace({
 
 export const PickupNotesField = memo(function Notes({
   form,
+  pickupNotes,
   error,
-}: FieldProps) {
+}: FieldProps & Pick<ItemValues, 'pickupNotes'>) {
   const { t } = useTranslation();
   return (
     <FieldAnchor name="pickupNotes">
@@ -118,6 +121,7 @@ export const PickupNotesField = memo(function Notes({
         label={t('market.form.notes')}
         placeholder={t('market.form.notesExample')}
         maxCharacters={TEXT_LENGTH.pickupNotes.max}
+        hint={maskingHint(pickupNotes)}
         error={error}
       />
     </FieldAnchor>

@@ -10,25 +10,30 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FormTextField } from '../../components/FormTextField';
 import { FieldAnchor } from '../../components/posting/FieldAnchor';
+import { maskingHint } from '../../libs/posting/masking-hint';
 import { pricingPhrases } from '../../libs/utils/pricing-notes.utils';
 import { formPart } from './form-part';
 
-export const TitleField = formPart(['title'], function Title({ form, errors }) {
-  const { t } = useTranslation();
-  return (
-    <FieldAnchor name="title">
-      <FormTextField
-        control={form.control}
-        name="title"
-        label={t('posting.what.saleTitle')}
-        placeholder={t('posting.what.titleExample')}
-        maxCharacters={TEXT_LENGTH.title.max}
-        enterKeyHint="done"
-        error={errors.title}
-      />
-    </FieldAnchor>
-  );
-});
+export const TitleField = formPart(
+  ['title'],
+  function Title({ form, values, errors }) {
+    const { t } = useTranslation();
+    return (
+      <FieldAnchor name="title">
+        <FormTextField
+          control={form.control}
+          name="title"
+          label={t('posting.what.saleTitle')}
+          placeholder={t('posting.what.titleExample')}
+          maxCharacters={TEXT_LENGTH.title.max}
+          enterKeyHint="done"
+          hint={maskingHint(values.title)}
+          error={errors.title}
+        />
+      </FieldAnchor>
+    );
+  },
+);
 
 export const CategoriesField = formPart(
   ['categories'],
@@ -107,6 +112,7 @@ export const PricingNotesField = formPart(
           label={t('posting.what.notes')}
           placeholder={t('posting.what.notesExample')}
           maxCharacters={TEXT_LENGTH.pricingNotes.max}
+          hint={maskingHint(notes)}
           error={errors.pricingNotes}
         />
         <ChipGroup>

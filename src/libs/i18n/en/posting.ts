@@ -2,6 +2,7 @@ export const posting = {
   done: 'Done',
   remove: 'Remove',
   keepEditing: 'Keep editing',
+  willBeMasked: 'Phone numbers and emails will be masked.',
   draftSaved: 'Draft saved',
   draftNotSaved: 'Draft not saved',
   changesSaved: 'Your changes are saved.',
