@@ -41,7 +41,7 @@ const DEGREES = String.raw`\s*[-+]?\d{0,3}\.?\d+(?:e-\d+)?\s*`;
 const LAT_LNG_HINT = 'Expected a latitude and a longitude, such as 39.4,-76.7.';
 
 const queryPoint = z
-  .string()
+  .string(LAT_LNG_HINT)
   .max(80)
   .regex(new RegExp(`^${DEGREES},${DEGREES}$`), LAT_LNG_HINT)
   .transform(text => {

@@ -205,8 +205,8 @@ describe('a seller', () => {
     expect(await statusOf(seller, 'getItem', item)).toBe(404);
     expect(await nearbyItemTitles(buyer, { q: 'harp' })).toEqual([]);
     expect((await fetch(server.url + item.cover.url)).status).toBe(404);
-    const again = await postItem(seller, { id: item.id });
-    expect((await readItem(buyer, again)).favorite).toBe(false);
+    const hearts = server.context.db('favorites').where({ targetId: item.id });
+    expect(await hearts).toEqual([]);
   });
 
   test('is the only one who may change it', async () => {
