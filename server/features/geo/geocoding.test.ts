@@ -136,6 +136,7 @@ describe('in the United States', () => {
     ['15 Main St', 'street', 'a place between the houses opposite'],
     ['50 Main St', 'street', 'a place in a wide gap'],
     ['3 Faraway Rd', 'postal', 'a distant town'],
+    ['3 Borden Way', 'postal', "the next town's Border Way"],
     ['10 Main Garth', 'postal', 'Main Street'],
     ['10 Main Street Spur', 'postal', 'Main Street'],
     ['10 Main Ave', 'postal', 'Main Street'],

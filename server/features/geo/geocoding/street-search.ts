@@ -25,10 +25,11 @@ interface Match {
 /**
  * Only the least doubtful streets are searched for the number. If the typed
  * street exists but lacks it, a similar street that has it is still not meant.
+ * Nor is one that takes both a typo and a wrong postal code to reach.
  */
 const DOUBT: Record<'inDistrict' | 'nextDoor', Record<Likeness, number>> = {
   inDistrict: { same: 0, partial: 10, typo: 30, partialTypo: 40 },
-  nextDoor: { same: 20, partial: 50, typo: 60, partialTypo: Infinity },
+  nextDoor: { same: 20, partial: 50, typo: Infinity, partialTypo: Infinity },
 };
 const DOUBT_OF_ENDING: Record<Ending, number> = {
   whole: 0,
