@@ -1,6 +1,6 @@
 import { findDateProblems, toSpan } from '#domain/sale-dates';
 import fc from 'fast-check';
-import { writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -8,7 +8,8 @@ import { apiClient } from '../testing/client';
 import { makePhoto } from '../testing/sales';
 import { startTownServer } from '../testing/town';
 import { DEMO_PASSWORD, demoEmail, fillDemo } from './fill';
-import { illustrations, photosIn } from './pictures';
+import { withIllustrations } from './illustrations';
+import { withPhotos } from './photos';
 import { sampleDates } from './sample-dates';
 import { readSampleSales } from './samples';
 
@@ -16,9 +17,14 @@ let server;
 let centre;
 beforeAll(async () => {
   server = await startTownServer();
-  const folder = server.context.settings.DATA_DIR;
-  await writeFile(join(folder, 'sofa.jpg'), await makePhoto());
-  centre = await fillDemo(server.context, await photosIn(folder));
+  const bytes = await makePhoto();
+  const sales = (await readSampleSales()).map(sale => ({
+    ...sale,
+    pictures: sale.goods.flatMap(({ listing }) =>
+      listing ? { bytes, listing } : [],
+    ),
+  }));
+  centre = await fillDemo(server.context, sales);
 });
 afterAll(() => server.stop());
 
@@ -76,13 +82,39 @@ test('at any hour the dates are valid, and the open sales are open', async () =>
   );
 });
 
-test('an illustration is a detailed picture', async () => {
-  const [sale] = await readSampleSales();
-  const picture = await (await illustrations()).ofSale(sale, 0);
-  expect((await sharp(picture).stats()).entropy).toBeGreaterThan(4);
+test('a sale is illustrated with a detailed cover and its listed goods', async () => {
+  const [sale] = await withIllustrations((await readSampleSales()).slice(1, 2));
+  expect(sale.pictures.map(({ listing }) => listing?.title)).toEqual([
+    undefined,
+    'Steel toolbox with drill bits',
+    'Crosscut saw',
+  ]);
+  const { entropy } = await sharp(sale.pictures[0].bytes).stats();
+  expect(entropy).toBeGreaterThan(4);
+});
+
+test('a photo is posted as what its file name says', async () => {
+  const folder = join(server.context.settings.DATA_DIR, 'own-photos');
+  await mkdir(folder);
+  for (const name of ['cordless-drill', 'front_yard', 'harp', 'IMG_0042']) {
+    await writeFile(join(folder, `${name}.jpg`), await makePhoto());
+  }
+  const sales = await withPhotos(await readSampleSales(), folder);
+  const listed = sales.flatMap(({ title, pictures }) =>
+    pictures.flatMap(({ listing }) =>
+      listing ? [[title, listing.title, listing.category]] : [],
+    ),
+  );
+
+  expect(sales).toHaveLength(25);
+  expect(listed.toSorted()).toEqual([
+    ['Harp and more', 'Harp', 'other'],
+    ['Household things and more', 'Household things', 'other'],
+    ['Workshop clear-out', 'Cordless drill', 'tools'],
+  ]);
 });
 
 test('a folder with no photos is named', async () => {
   const folder = join(server.context.settings.DATA_DIR, 'regions');
-  await expect(photosIn(folder)).rejects.toThrow(`photos in ${folder}`);
+  await expect(withPhotos([], folder)).rejects.toThrow(`photos in ${folder}`);
 });
