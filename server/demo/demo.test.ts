@@ -108,8 +108,8 @@ test('a photo is posted as what its file name says', async () => {
 
   expect(sales).toHaveLength(25);
   expect(listed.toSorted()).toEqual([
+    ['Bargains and more', 'Bargains', 'other'],
     ['Harp and more', 'Harp', 'other'],
-    ['Household things and more', 'Household things', 'other'],
     ['Workshop clear-out', 'Cordless drill', 'tools'],
   ]);
 });
