@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useScreenTitle } from '../libs/hooks/useScreenTitle';
 import {
   COMPACT_FONT_SCALE,
   HEADER_HEIGHT,
@@ -18,6 +19,7 @@ interface Props {
 
 export function Header({ title, left = <BackButton />, right }: Props) {
   const styles = useStyles();
+  useScreenTitle(title);
   return (
     <View style={styles.bar}>
       <View style={styles.slot}>{left}</View>

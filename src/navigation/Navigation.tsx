@@ -10,6 +10,7 @@ import { ChatListener } from '../components/chat/ChatListener';
 import { PALETTES } from '../libs/theme/palettes';
 import { useScheme, type Scheme } from '../libs/theme/theme';
 import { joinFacts } from '../libs/utils/format.utils';
+import { recoverFocus } from '../services/focus.service';
 import { hideSplash } from '../services/splash.service';
 import { LINKS } from './links';
 import { RootStack } from './RootStack';
@@ -39,6 +40,7 @@ export function Navigation() {
       linking={LINKS}
       theme={theme}
       onReady={begin}
+      onStateChange={recoverFocus}
       documentTitle={{
         formatter: options => joinFacts(options?.title, t('common.appName')),
       }}

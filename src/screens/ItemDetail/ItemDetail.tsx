@@ -1,5 +1,5 @@
 import Bubble from '@material-design-icons/svg/outlined/chat_bubble_outline.svg';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsApi } from '#domain/api/items';
 import { itemCardSchema, type ItemCard } from '#domain/item';
@@ -12,6 +12,7 @@ import { HeartButton } from '../../components/saved/HeartButton';
 import { Screen } from '../../components/Screen';
 import { useMessageSeller } from '../../libs/chat/useMessageSeller';
 import { useGoBack } from '../../libs/hooks/useGoBack';
+import { useScreenTitle } from '../../libs/hooks/useScreenTitle';
 import { useApiQuery } from '../../libs/queries/api-queries';
 import { findCached } from '../../libs/queries/cached-records';
 import { useUser } from '../../libs/session/session';
@@ -19,17 +20,14 @@ import { ApiError } from '../../services/api-error';
 import type { StackProps } from '../../types/navigation.types';
 import { ItemFacts, type OpenedItem } from './ItemFacts';
 
-export function ItemDetailScreen({
-  route,
-  navigation,
-}: StackProps<'ItemDetail'>) {
+export function ItemDetailScreen({ route }: StackProps<'ItemDetail'>) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const userId = useUser()?.id;
   const query = useItem(route.params.itemId);
   const item = query.data;
   const title = item?.title ?? t('market.item.title');
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useScreenTitle(title);
 
   if (!item) {
     return (
