@@ -161,7 +161,7 @@ test('panning offers to search that area, and Recentre comes back', async ({
     /About 16 km/,
   );
 
-  await button(page, 'Recentre').click();
+  await button(page, 'Recenter').click();
   await expect(page.getByText('No sales nearby — widen radius')).toBeVisible();
   await expect(button(page, 'Search this area')).toBeHidden();
 });

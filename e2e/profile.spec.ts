@@ -16,7 +16,7 @@ test('the name and the photo can be changed', async ({ server, openApp }) => {
 
   await button(page, 'Add a photo').click();
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose from library').click();
+  await button(page, 'Library').click();
   await (
     await chooser
   ).setFiles({

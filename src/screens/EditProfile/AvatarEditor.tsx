@@ -1,15 +1,14 @@
 import Delete from '@material-design-icons/svg/outlined/delete.svg';
-import Camera from '@material-design-icons/svg/outlined/photo_camera.svg';
-import Library from '@material-design-icons/svg/outlined/photo_library.svg';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { User } from '#domain/user';
-import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
+import { ActionMenu } from '../../components/ActionMenu';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { FieldNote } from '../../components/FieldNote';
+import { photoSourceActions } from '../../components/posting/photo-source-actions';
 import { choosePhotos } from '../../libs/posting/choose-photos';
 import { uploadKeptPhoto } from '../../libs/posting/upload-photo';
 import { changeProfile } from '../../libs/session/account';
@@ -37,18 +36,7 @@ export function AvatarEditor({ user }: { user: User }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { mutate, isPending, error } = useMutation({ mutationFn: setAvatar });
 
-  const actions: MenuAction[] = [
-    {
-      label: t('account.edit.camera'),
-      icon: Camera,
-      onPress: () => mutate('camera'),
-    },
-    {
-      label: t('account.edit.library'),
-      icon: Library,
-      onPress: () => mutate('library'),
-    },
-  ];
+  const actions = photoSourceActions(mutate);
   if (user.avatarUrl) {
     actions.push({
       label: t('account.edit.removePhoto'),

@@ -1,16 +1,11 @@
 import AddPhoto from '@material-design-icons/svg/outlined/add_a_photo.svg';
-import Camera from '@material-design-icons/svg/outlined/photo_camera.svg';
-import Library from '@material-design-icons/svg/outlined/photo_library.svg';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../components/ActionMenu';
 import { IconButton } from '../../components/IconButton';
+import { photoSourceActions } from '../../components/posting/photo-source-actions';
 import { choosePhotos } from '../../libs/posting/choose-photos';
-
-const SOURCES = [
-  { source: 'camera', icon: Camera },
-  { source: 'library', icon: Library },
-] as const;
+import type { PhotoSource } from '../../types/photo-picker.types';
 
 export function AttachButton({
   onChosen,
@@ -20,16 +15,13 @@ export function AttachButton({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('chat.composer.attach');
-  const actions = SOURCES.map(({ source, icon }) => ({
-    icon,
-    label: t(`posting.photos.${source}`),
-    async onPress() {
-      const [file] = await choosePhotos(source, 1);
-      if (file) {
-        onChosen(file);
-      }
-    },
-  }));
+
+  async function attachFrom(source: PhotoSource) {
+    const [file] = await choosePhotos(source, 1);
+    if (file) {
+      onChosen(file);
+    }
+  }
 
   return (
     <>
@@ -42,7 +34,7 @@ export function AttachButton({
       <ActionMenu
         visible={isOpen}
         title={label}
-        actions={actions}
+        actions={photoSourceActions(attachFrom)}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -1,4 +1,4 @@
-import More from '@material-design-icons/svg/filled/more_vert.svg';
+import More from '@material-design-icons/svg/filled/more_horiz.svg';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

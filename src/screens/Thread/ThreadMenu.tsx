@@ -1,4 +1,4 @@
-import More from '@material-design-icons/svg/filled/more_vert.svg';
+import More from '@material-design-icons/svg/filled/more_horiz.svg';
 import Block from '@material-design-icons/svg/outlined/block.svg';
 import Flag from '@material-design-icons/svg/outlined/flag.svg';
 import { useState } from 'react';

@@ -67,8 +67,6 @@ export const account = {
     addPhoto: 'Add a photo',
     changePhoto: 'Change photo',
     photo: 'Profile photo',
-    camera: 'Take a photo',
-    library: 'Choose from library',
     removePhoto: 'Remove photo',
     save: 'Save',
     discardTitle: 'Discard the new name?',

@@ -15,7 +15,7 @@ export const common = {
   offline: {
     banner: 'Offline',
     title: 'No connection',
-    hint: 'This will load once you are back online.',
+    hint: 'This will load once you’re back online.',
   },
   failed: {
     title: 'That didn’t load',

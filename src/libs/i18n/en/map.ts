@@ -2,7 +2,7 @@ export const map = {
   title: 'Sales near you',
   titleElsewhere: 'Sales in this area',
   label: 'Map of nearby sales',
-  recentre: 'Recentre',
+  recentre: 'Recenter',
   searchHere: 'Search this area',
   home: 'Home',
   changePlace: 'Change location, now {{place}}',
