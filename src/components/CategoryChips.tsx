@@ -48,7 +48,7 @@ export function CategoryChips({ value, onChange, label, error }: Props) {
       {(onChange ? CATEGORIES : value).map(category => (
         <Chip
           key={category}
-          icon={ICONS[category]}
+          icon={onChange && ICONS[category]}
           label={t(`common.categories.${category}`)}
           selected={onChange && value.includes(category)}
           onPress={onChange && (() => onChange(toggled(category)))}

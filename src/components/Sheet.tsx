@@ -16,6 +16,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../libs/hooks/useIsWide';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../libs/theme/measures';
 import { themedStyles } from '../libs/theme/theme';
 import { AppText } from './AppText';
@@ -33,7 +34,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** A panel over the foot of the screen, closed by a drag, a tap outside or Back. */
+/**
+ * A panel over the foot of the screen, or the middle of a wide window. A drag,
+ * a tap outside or Back closes it.
+ */
 export function Sheet({ visible, onDismiss, ...panel }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -83,6 +87,7 @@ function Panel({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   const rise = useReducedMotion() ? 0 : RISE;
   const [offset] = useState(() => new Animated.Value(rise));
   useEffect(() => settle(offset), [offset]);
@@ -99,6 +104,7 @@ function Panel({
       onAccessibilityEscape={onClose}
       style={[
         styles.panel,
+        isWide && styles.centred,
         { paddingBottom: bottom, transform: [{ translateY: offset }] },
       ]}
     >
@@ -115,9 +121,10 @@ function Panel({
           tone="soft"
           label={t('common.close')}
           onPress={onClose}
+          style={styles.close}
         />
       </View>
-      <View style={styles.handle} />
+      {!isWide && <View style={styles.handle} />}
       {children}
     </Animated.View>
   );
@@ -134,7 +141,13 @@ const useStyles = themedStyles(palette => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.page,
   },
-  head: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: 8 },
+  centred: {
+    marginVertical: 'auto',
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  head: { flexDirection: 'row', alignItems: 'flex-start' },
+  close: { marginTop: 14, marginRight: 8 },
   grip: { flex: 1, paddingLeft: SPACE.page, paddingTop: 24, paddingBottom: 10 },
   handle: {
     position: 'absolute',

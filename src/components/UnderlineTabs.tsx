@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { COMPACT_FONT_SCALE } from '../libs/theme/measures';
 import { themedStyles } from '../libs/theme/theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -31,6 +32,7 @@ export function UnderlineTabs<Value extends string>({
               variant="control"
               tone={isChosen ? 'text' : 'muted'}
               align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {tab.label}
             </AppText>

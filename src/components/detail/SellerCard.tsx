@@ -53,12 +53,19 @@ const useStyles = themedStyles(palette => ({
   card: {
     minHeight: 68,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 8,
     padding: 12,
     borderRadius: RADIUS.card,
     backgroundColor: palette.card,
   },
-  seller: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  seller: {
+    flexGrow: 1,
+    flexBasis: 150,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
   words: { flex: 1 },
 }));

@@ -101,6 +101,8 @@ const useStyles = themedStyles(palette => ({
     flex: 1,
     minHeight: 56,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,

@@ -41,52 +41,54 @@ export function PhotoTile({
   );
 
   return (
-    <View style={styles.tile}>
-      <Tappable
-        aria-label={label}
-        onPress={onPress}
-        style={StyleSheet.absoluteFill}
-      >
-        <DraftPhotoImage file={photo.file} url={photo.url} />
-        {upload.status === 'waiting' && (
-          <View style={[styles.disc, styles.waiting]}>
-            <Icon source={Waiting} size={16} tone="onScrim" />
-          </View>
-        )}
-        {upload.status === 'refused' && (
-          <View style={styles.veil}>
-            <Icon source={Refused} size={28} tone="onScrim" />
-          </View>
-        )}
-      </Tappable>
-      <View style={styles.foot}>
-        {isCover && (
-          <View aria-hidden style={styles.cover}>
-            <AppText
-              variant="badge"
-              tone="onScrim"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {t('posting.photos.cover')}
+    <View style={styles.cell}>
+      <View style={styles.tile}>
+        <Tappable
+          aria-label={label}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        >
+          <DraftPhotoImage file={photo.file} url={photo.url} />
+          {upload.status === 'waiting' && (
+            <View style={[styles.disc, styles.waiting]}>
+              <Icon source={Waiting} size={16} tone="onScrim" />
+            </View>
+          )}
+          {upload.status === 'refused' && (
+            <View style={styles.veil}>
+              <Icon source={Refused} size={28} tone="onScrim" />
+            </View>
+          )}
+        </Tappable>
+        <View style={styles.foot}>
+          {isCover && (
+            <View aria-hidden style={styles.cover}>
+              <AppText
+                variant="badge"
+                tone="onScrim"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {t('posting.photos.cover')}
+              </AppText>
+            </View>
+          )}
+          {upload.status === 'uploading' && (
+            <Progress label={label} fraction={upload.progress} />
+          )}
+        </View>
+        {upload.status === 'failed' && (
+          <Tappable
+            aria-label={t('posting.photos.retryNumbered', { number })}
+            onPress={onRetry}
+            style={styles.veil}
+          >
+            <Icon source={Refresh} size={28} tone="onScrim" />
+            <AppText variant="hintStrong" tone="onScrim">
+              {t('posting.photos.retry')}
             </AppText>
-          </View>
-        )}
-        {upload.status === 'uploading' && (
-          <Progress label={label} fraction={upload.progress} />
+          </Tappable>
         )}
       </View>
-      {upload.status === 'failed' && (
-        <Tappable
-          aria-label={t('posting.photos.retryNumbered', { number })}
-          onPress={onRetry}
-          style={styles.veil}
-        >
-          <Icon source={Refresh} size={28} tone="onScrim" />
-          <AppText variant="hintStrong" tone="onScrim">
-            {t('posting.photos.retry')}
-          </AppText>
-        </Tappable>
-      )}
       <Tappable
         aria-label={t('posting.photos.removeNumbered', { number })}
         onPress={onRemove}
@@ -116,6 +118,7 @@ function Progress({ label, fraction }: { label: string; fraction: number }) {
 }
 
 const useStyles = themedStyles(palette => ({
+  cell: { flex: 1 },
   tile: {
     flex: 1,
     overflow: 'hidden',
@@ -139,11 +142,13 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.scrim,
   },
   waiting: { margin: 5 },
+  // It overhangs the corner, or on a small phone it would cover the middle.
   remove: {
     position: 'absolute',
-    right: 0,
+    top: -5,
+    right: -5,
     alignItems: 'flex-end',
-    padding: 5,
+    padding: 10,
   },
   foot: {
     position: 'absolute',

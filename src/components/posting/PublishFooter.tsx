@@ -55,6 +55,7 @@ export function PublishFooter({
             variant="outline"
             label={t('posting.preview.open')}
             onPress={onPreview}
+            style={styles.preview}
           />
         )}
         <Button
@@ -78,6 +79,7 @@ const styles = StyleSheet.create({
     marginTop: -12,
   },
   words: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: 12 },
-  publish: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  preview: { flexGrow: 1 },
+  publish: { flexGrow: 8, flexBasis: 150 },
 });

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { safetyApi } from '#domain/api/safety';
 import type { PublicUser } from '#domain/user';
 import { AccountOnly } from '../../components/account/AccountOnly';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { SellerCard } from '../../components/detail/SellerCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { usePagedQuery } from '../../libs/queries/api-queries';
@@ -49,10 +48,10 @@ function BlockedRow({ user }: { user: PublicUser }) {
   const unblocking = useMutation({ mutationFn: unblock });
   const name = user.displayName;
   return (
-    <ListRow
-      left={<Avatar name={name} url={user.avatarUrl} />}
-      title={name}
-      right={
+    <SellerCard
+      disabled
+      seller={user}
+      action={
         <Button
           compact
           variant="outline"

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { LoadingState } from '../../components/LoadingState';
 import { QueryView } from '../../components/QueryView';
@@ -33,11 +34,12 @@ export function SaleList({
   onShowAll,
 }: Props) {
   const list = useRef<FlatList<Row>>(null);
+  const animated = !useReducedMotion();
 
   const scrollToWanted = useEffectEvent(() => {
     const index = rows?.findIndex(row => wantedIds?.includes(row.id)) ?? -1;
     if (index >= 0) {
-      list.current?.scrollToIndex({ index });
+      list.current?.scrollToIndex({ index, animated });
     }
   });
   useEffect(() => scrollToWanted(), [wantedIds]);
@@ -62,6 +64,7 @@ export function SaleList({
           onScrollToIndexFailed={({ index }) =>
             list.current?.scrollToOffset({
               offset: index * (SALE_ROW_HEIGHT + ROW_GAP),
+              animated,
             })
           }
           ListFooterComponent={query.isLoadingMore ? LoadingState : null}
