@@ -79,7 +79,9 @@ test('changes arrive live without moving the map or the rows', async ({
   openApp,
 }) => {
   const { seller, attic } = await postTwoSales(server);
-  const page = await openApp({ reducedMotion: 'reduce' });
+  // So narrow that a row's lines wrap, and make it taller than usual.
+  const viewport = { width: 280, height: 844 };
+  const page = await openApp({ viewport, reducedMotion: 'reduce' });
   await expect(newMarkers(page)).toHaveCount(2);
   // Seeing an edit proves that the browser is listening.
   await changeSale(seller, attic, {
@@ -87,7 +89,9 @@ test('changes arrive live without moving the map or the rows', async ({
     categories: ['books'],
   });
   const atticMarker = page.getByRole('button', { name: 'New sale · Books' });
-  await expect(saleRow(page, 'Attic treasures.*')).toBeVisible();
+  for (const title of ['Attic treasures.*', 'Barn clear-out']) {
+    await expect(saleRow(page, title)).toHaveAccessibleName(/min drive/);
+  }
   const markerBox = await atticMarker.boundingBox();
   const rowBox = await saleRow(page, 'Barn clear-out').boundingBox();
 

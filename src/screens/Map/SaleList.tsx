@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -74,15 +74,19 @@ export function SaleList({
   );
 }
 
+/** A sale that leaves keeps its row's height, which wrapped or large text adds to. */
 function Slot({ sale }: Pick<Row, 'sale'>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [rowHeight, setRowHeight] = useState(SALE_ROW_HEIGHT);
   return (
     <View style={styles.slot}>
       {sale ? (
-        <SaleRow sale={sale} />
+        <View onLayout={event => setRowHeight(event.nativeEvent.layout.height)}>
+          <SaleRow sale={sale} />
+        </View>
       ) : (
-        <View style={styles.gap}>
+        <View style={[styles.gap, { minHeight: rowHeight }]}>
           <AppText tone="muted">{t('map.noLongerListed')}</AppText>
         </View>
       )}
@@ -93,7 +97,6 @@ function Slot({ sale }: Pick<Row, 'sale'>) {
 const useStyles = themedStyles(palette => ({
   slot: { paddingHorizontal: SPACE.list, paddingBottom: ROW_GAP },
   gap: {
-    minHeight: SALE_ROW_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
