@@ -11,7 +11,12 @@ export const SecondTapContext = createContext<TapCheck | null>(null);
 
 function watchForSecondTaps(): TapCheck {
   let last = { x: 0, y: 0, at: -Infinity };
-  return ({ nativeEvent: { pageX: x, pageY: y }, timeStamp: at }) => {
+  return ({ nativeEvent, timeStamp: at }) => {
+    // A browser counts clicks itself.
+    if ('detail' in nativeEvent) {
+      return Number(nativeEvent.detail) > 1;
+    }
+    const { pageX: x, pageY: y } = nativeEvent;
     // A key or a screen reader presses from no position.
     if (!x && !y) {
       return false;
